@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getMemberColor } from '../theme/colors';
+import { createStyles } from '../theme/createStyles';
+import { fonts } from '../theme/typography';
+import { Text } from './Text';
+
+interface AvatarProps {
+  name: string;
+  /** Selects the member colour. */
+  colorIndex: number;
+  size?: number;
+}
+
+const INITIAL_SIZE_RATIO = 0.42;
+
+/** A decorative initial. Show the name beside it, or label the control around it. */
+export function Avatar({ name, colorIndex, size = 32 }: AvatarProps): ReactElement {
+  const styles = useStyles();
+  const [initial = ''] = Array.from(name.trim());
+  const circleStyle = { width: size, height: size, backgroundColor: getMemberColor(colorIndex) };
+  const initialStyle = { fontSize: size * INITIAL_SIZE_RATIO };
+
+  return (
+    <View aria-hidden style={[styles.circle, circleStyle]}>
+      <Text
+        variant="input"
+        color="onMember"
+        allowFontScaling={false}
+        style={[styles.initial, initialStyle]}
+      >
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii }) => ({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  initial: { fontFamily: fonts.semiBold },
+}));

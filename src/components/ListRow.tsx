@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createStyles } from '../theme/createStyles';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  /** Makes the row a radio button, with a check mark in place of the chevron. */
+  isSelected?: boolean;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  isDestructive = false,
+  isSelected,
+  hasChevron = !isDestructive && isSelected === undefined,
+  onPress,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+
+  const content = (
+    <>
+      {leading}
+      {icon && (
+        <View style={[styles.iconTile, isDestructive && styles.destructiveTile]}>
+          <Icon icon={icon} size="sm" color={isDestructive ? 'error' : 'accentText'} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {isSelected && <Icon icon={Check} color="accentText" />}
+      {onPress && hasChevron && <Icon icon={ChevronRight} size="sm" color="textSecondary" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.track },
+  iconTile: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.track,
+  },
+  destructiveTile: { backgroundColor: colors.errorTonal },
+  texts: { flex: 1, gap: spacing.xxs },
+  value: { maxWidth: '45%' },
+}));

@@ -1,0 +1,3 @@
+export const sync = {
+  title: 'Unsynced changes',
+} as const;

@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'error';
+  /** Adds an Undo button. */
+  onUndo?: () => void;
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Shows `toast` in place of the current one. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}

@@ -1,0 +1,37 @@
+import { serverDirectory } from './paths';
+import { isCommandSuccessful, runCommand, type Command } from './processes';
+import { SetupError } from './setupError';
+
+export type ServerEnvironment = Record<string, string>;
+
+export function createServerEnvironment(databaseUrl: string, publicUrl: string): ServerEnvironment {
+  return {
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: publicUrl,
+    SECRET_KEY: 'development-only-secret-key-that-protects-no-real-data',
+    SIGNUP_LIMIT_PER_HOUR: '100000',
+    PYTHONUNBUFFERED: '1',
+  };
+}
+
+/** A command that runs in the server's directory and virtual environment. */
+export function createPoetryCommand(args: string[], environment?: ServerEnvironment): Command {
+  return { executable: 'poetry', args: ['run', ...args], directory: serverDirectory, environment };
+}
+
+export async function checkServerPackages(): Promise<void> {
+  const importCheck = 'import django, rest_framework, psycopg, gunicorn';
+  if (await isCommandSuccessful(createPoetryCommand(['python', '-c', importCheck]))) {
+    return;
+  }
+  if (await isCommandSuccessful({ executable: 'poetry', args: ['--version'] })) {
+    throw new SetupError("The server's packages are missing: run `poetry -C server install`.");
+  }
+  throw new SetupError('Poetry is missing: install Poetry 2, then run `poetry -C server install`.');
+}
+
+export async function migrateDatabase(environment: ServerEnvironment): Promise<void> {
+  await runCommand(
+    createPoetryCommand(['python', 'manage.py', 'migrate', '--no-input'], environment),
+  );
+}

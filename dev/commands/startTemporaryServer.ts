@@ -1,0 +1,73 @@
+import { randomBytes } from 'node:crypto';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+  replaceDatabaseName,
+} from './database';
+import {
+  checkServerPackages,
+  createPoetryCommand,
+  createServerEnvironment,
+  migrateDatabase,
+  type ServerEnvironment,
+} from './django';
+import { findFreePort, formatLoopbackUrl, loopbackHost } from './ports';
+import { startHttpProcess } from './processes';
+
+export interface TemporaryServerOptions {
+  workerCount?: number;
+  /** Overrides the server's default environment variables. */
+  environment?: ServerEnvironment;
+}
+
+export interface TemporaryServer {
+  url: string;
+  databaseUrl: string;
+  /** Pass it to `createPoetryCommand` to run a script against the same database. */
+  environment: ServerEnvironment;
+  getLog(): string;
+  /** Stops gunicorn and drops the database. */
+  stop(): Promise<void>;
+}
+
+/** Starts the real server on gunicorn, with an empty database and a free loopback port. */
+export async function startTemporaryServer(
+  options: TemporaryServerOptions = {},
+): Promise<TemporaryServer> {
+  await checkServerPackages();
+  const databaseName = `hearthleaf_temporary_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
+  const port = await findFreePort();
+  const url = formatLoopbackUrl(port);
+  const environment = { ...createServerEnvironment(databaseUrl, url), ...options.environment };
+  const gunicornArgs = [
+    'config.wsgi',
+    `--bind=${loopbackHost}:${port}`,
+    `--workers=${options.workerCount ?? 2}`,
+    '--graceful-timeout=2',
+    '--no-control-socket',
+  ];
+
+  await createDatabaseIfMissing(databaseUrl);
+  try {
+    await migrateDatabase(environment);
+    const gunicorn = await startHttpProcess(
+      createPoetryCommand(['gunicorn', ...gunicornArgs], environment),
+      `${url}/health`,
+    );
+    return {
+      url,
+      databaseUrl,
+      environment,
+      getLog: () => gunicorn.getOutput(),
+      async stop() {
+        await gunicorn.stop();
+        await dropDatabase(databaseUrl);
+      },
+    };
+  } catch (error) {
+    await dropDatabase(databaseUrl);
+    throw error;
+  }
+}

@@ -1,0 +1,125 @@
+import moment from 'moment';
+import {
+  createApiClient,
+  createBook,
+  createFamily,
+  createLog,
+  fetchInviteCode,
+  joinFamily,
+  setInterests,
+  setStatus,
+  signUp,
+  type ApiAccount,
+  type ApiMember,
+  type ServerAddress,
+} from './apiActions';
+import { demoFamilyName, demoInvitees, demoOwner, demoPassword, type DemoMember } from './members';
+import { planLogs } from './planLogs';
+
+const dateFormat = 'YYYY-MM-DD';
+const readingHour = 19;
+
+export interface DemoFamilyOptions {
+  /** Makes the e-mail addresses unique: `anna+TAG@reed.example`. */
+  emailTag?: string;
+  /** The date of the latest logs, `YYYY-MM-DD`. Defaults to this process's local date. */
+  today?: string;
+}
+
+export interface DemoFamily {
+  owner: ApiMember;
+  /** The owner first. */
+  members: ApiMember[];
+  inviteCode: string;
+  getBookId(title: string): string;
+}
+
+function signUpDemoMember(
+  server: ServerAddress,
+  { email, displayName }: DemoMember,
+  emailTag: string | undefined,
+): Promise<ApiAccount> {
+  return signUp(server, {
+    email: emailTag ? email.replace('@', `+${emailTag}@`) : email,
+    password: demoPassword,
+    displayName,
+  });
+}
+
+function getWriteTime(today: string, daysAgo: number): { date: string; changed_at: string } {
+  const evening = moment(today, dateFormat).subtract(daysAgo, 'days').hour(readingHour);
+  return {
+    date: evening.format(dateFormat),
+    changed_at: moment.min(evening, moment()).toISOString(),
+  };
+}
+
+async function seedReadings(
+  member: ApiMember,
+  demoMember: DemoMember,
+  getBookId: DemoFamily['getBookId'],
+  today: string,
+): Promise<void> {
+  for (const reading of demoMember.readings) {
+    const bookId = getBookId(reading.book.title);
+    for (const log of planLogs(demoMember, reading)) {
+      await createLog(member, bookId, {
+        ...getWriteTime(today, log.daysAgo),
+        seconds: log.minutes * 60,
+        pages_to: log.pagesTo,
+      });
+    }
+    if (reading.isPaused) {
+      const writeTime = getWriteTime(today, reading.lastDaysAgo);
+      await setStatus(member, bookId, { ...writeTime, status: 'paused' });
+    }
+  }
+}
+
+/** Creates the Reed family, its shelf and ten weeks of logs through the API. */
+export async function seedDemoFamily(
+  server: ServerAddress,
+  { emailTag, today = moment().format(dateFormat) }: DemoFamilyOptions = {},
+): Promise<DemoFamily> {
+  const ownerAccount = await signUpDemoMember(server, demoOwner, emailTag);
+  const owner = await createFamily(ownerAccount, demoFamilyName);
+  const inviteCode = await fetchInviteCode(owner);
+  const members = new Map<DemoMember, ApiMember>([[demoOwner, owner]]);
+  for (const invitee of demoInvitees) {
+    const account = await signUpDemoMember(server, invitee, emailTag);
+    members.set(invitee, await joinFamily(account, inviteCode));
+  }
+
+  const bookIdsByTitle = new Map<string, string>();
+  // The owner's books are added last, so they lead a shelf that is sorted by date added.
+  for (const [demoMember, member] of [...members].reverse()) {
+    await setInterests(member, demoMember.interests);
+    for (const { title, author, pageCount, description } of demoMember.addedBooks) {
+      const fields = { title, authors: [author], page_count: pageCount, description };
+      bookIdsByTitle.set(title, await createBook(member, fields));
+    }
+  }
+
+  function getBookId(title: string): string {
+    const bookId = bookIdsByTitle.get(title);
+    if (!bookId) {
+      throw new Error(`The demo family has no book with title "${title}"`);
+    }
+    return bookId;
+  }
+
+  await Promise.all(
+    [...members].map(([demoMember, member]) => seedReadings(member, demoMember, getBookId, today)),
+  );
+  return { owner, members: [...members.values()], inviteCode, getBookId };
+}
+
+/** Does nothing if the demo owner can already sign in. */
+export async function seedDemoFamilyOnce(server: ServerAddress): Promise<void> {
+  const { response } = await createApiClient(server).POST('/auth/signin', {
+    body: { email: demoOwner.email, password: demoPassword },
+  });
+  if (response.status === 401) {
+    await seedDemoFamily(server);
+  }
+}

@@ -1,0 +1,120 @@
+import path from 'node:path';
+import { expect, type Browser, type Page, type Route } from '@playwright/test';
+import { outputDirectory } from '../../../dev/commands/paths';
+import type { Login } from '../../../dev/demo/apiActions';
+
+const viewportHeight = 844;
+const safeAreaInsets = { top: 47, bottom: 34 };
+/** Reanimated drives transitions from JavaScript, so Playwright cannot wait for them. */
+const transitionDurationMs = 400;
+
+export interface DeviceOptions {
+  colorScheme?: 'light' | 'dark';
+  /** A BCP 47 tag: `en-US` or `zh-CN`. */
+  locale?: string;
+  /** An IANA name. Defaults to this process's time zone. */
+  timeZone?: string;
+  width?: number;
+}
+
+function isApiUrl(url: URL): boolean {
+  return url.pathname.startsWith('/api/');
+}
+
+function isAppFileUrl(url: URL): boolean {
+  return !isApiUrl(url);
+}
+
+/** A phone holds the app's code, so these requests bypass the browser's offline network. */
+async function serveAppFile(route: Route): Promise<void> {
+  await route.fulfill({ response: await route.fetch() });
+}
+
+/** One phone: a browser context with its own storage. */
+export class TestDevice {
+  readonly pageErrors: Error[] = [];
+
+  private constructor(
+    readonly page: Page,
+    private readonly variantName: string,
+  ) {
+    page.on('pageerror', (error) => this.pageErrors.push(error));
+  }
+
+  static async open(
+    browser: Browser,
+    previewUrl: string,
+    { colorScheme = 'light', locale = 'en-US', timeZone, width = 390 }: DeviceOptions,
+  ): Promise<TestDevice> {
+    const context = await browser.newContext({
+      colorScheme,
+      locale,
+      timezoneId: timeZone,
+      viewport: { width, height: viewportHeight },
+      permissions: ['clipboard-read', 'clipboard-write'],
+    });
+    const page = await context.newPage();
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+
+    const { language } = new Intl.Locale(locale);
+    const device = new TestDevice(page, `${colorScheme}-${language}-${width}`);
+    await page.goto(previewUrl);
+    return device;
+  }
+
+  /** Fills in the Sign in screen, and waits for the app to leave it. */
+  async signIn({ email, password }: Pick<Login, 'email' | 'password'>): Promise<void> {
+    const passwordField = this.page.locator('input[type=password]:visible');
+    await this.page.locator('input:is([type=email], [inputmode=email]):visible').fill(email);
+    await passwordField.fill(password);
+    await this.page.getByRole('button', { name: /^(Sign in|登录)$/i }).click();
+    await expect(passwordField).toBeHidden({ timeout: 20_000 });
+  }
+
+  /** Restarts the app. Storage and secrets survive, and it works offline. */
+  async restart(): Promise<void> {
+    await this.page.reload();
+  }
+
+  async goOffline(): Promise<void> {
+    await this.page.context().route(isAppFileUrl, serveAppFile);
+    await this.page.context().setOffline(true);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.page.context().setOffline(false);
+    await this.page.context().unroute(isAppFileUrl, serveAppFile);
+  }
+
+  /** While false, the device has a network link but every API request fails. */
+  async setServerReachable(isReachable: boolean): Promise<void> {
+    if (isReachable) {
+      await this.page.context().unroute(isApiUrl);
+    } else {
+      await this.page.context().route(isApiUrl, (route) => route.abort('connectionrefused'));
+    }
+  }
+
+  /** Sends the app to the background and back, which starts a sync. */
+  async returnToForeground(): Promise<void> {
+    await this.page.evaluate(() => {
+      for (const value of ['hidden', 'visible']) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
+    });
+  }
+
+  /** Writes `output/screenshots/<name>-<scheme>-<language>-<width>.png`. */
+  async saveScreenshot(name: string): Promise<void> {
+    await this.page.waitForTimeout(transitionDurationMs);
+    await this.page.screenshot({
+      path: path.join(outputDirectory, 'screenshots', `${name}-${this.variantName}.png`),
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.page.context().close();
+  }
+}

@@ -1,0 +1,11 @@
+from django.urls import path
+
+from accounts import views
+
+urlpatterns = [
+    path("auth/signup", views.SignUpView.as_view()),
+    path("auth/signin", views.SignInView.as_view()),
+    path("auth/refresh", views.RefreshView.as_view()),
+    path("auth/signout", views.SignOutView.as_view()),
+    path("account", views.AccountView.as_view()),
+]

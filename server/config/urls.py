@@ -1,0 +1,14 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("core.urls")),
+    path("", include("accounts.urls")),
+    path("", include("families.urls")),
+    path("", include("books.urls")),
+    path("", include("reading.urls")),
+    path("", include("sync.urls")),
+]
+
+handler400 = "core.error_handlers.handle_bad_request"
+handler404 = "core.error_handlers.handle_not_found"
+handler500 = "core.error_handlers.handle_server_error"

@@ -1,0 +1,78 @@
+"""The API's error codes, and the exceptions that services and selectors raise."""
+
+from django.db import models
+
+
+class ErrorCode(models.TextChoices):
+    MALFORMED_REQUEST = "malformed_request"
+    NOT_AUTHENTICATED = "not_authenticated"
+    INVALID_CREDENTIALS = "invalid_credentials"
+    INVALID_REFRESH_TOKEN = "invalid_refresh_token"
+    NO_FAMILY = "no_family"
+    FORBIDDEN = "forbidden"
+    NOT_FOUND = "not_found"
+    METHOD_NOT_ALLOWED = "method_not_allowed"
+    ALREADY_IN_FAMILY = "already_in_family"
+    OWNERSHIP_NOT_TRANSFERRED = "ownership_not_transferred"
+    FAMILY_HAS_MEMBERS = "family_has_members"
+    REQUEST_TOO_LARGE = "request_too_large"
+    VALIDATION_FAILED = "validation_failed"
+    THROTTLED = "throttled"
+    SERVER_ERROR = "server_error"
+
+
+class FieldErrorCode(models.TextChoices):
+    REQUIRED = "required"
+    INVALID = "invalid"
+    TOO_SHORT = "too_short"
+    TOO_LONG = "too_long"
+    TOO_MANY = "too_many"
+    OUT_OF_RANGE = "out_of_range"
+    EMAIL_TAKEN = "email_taken"
+    PASSWORD_TOO_COMMON = "password_too_common"
+    INVITE_CODE_NOT_FOUND = "invite_code_not_found"
+    FUTURE_DATE = "future_date"
+
+
+HTTP_STATUS_BY_ERROR_CODE = {
+    ErrorCode.MALFORMED_REQUEST: 400,
+    ErrorCode.NOT_AUTHENTICATED: 401,
+    ErrorCode.INVALID_CREDENTIALS: 401,
+    ErrorCode.INVALID_REFRESH_TOKEN: 401,
+    ErrorCode.NO_FAMILY: 403,
+    ErrorCode.FORBIDDEN: 403,
+    ErrorCode.NOT_FOUND: 404,
+    ErrorCode.METHOD_NOT_ALLOWED: 405,
+    ErrorCode.ALREADY_IN_FAMILY: 409,
+    ErrorCode.OWNERSHIP_NOT_TRANSFERRED: 409,
+    ErrorCode.FAMILY_HAS_MEMBERS: 409,
+    ErrorCode.REQUEST_TOO_LARGE: 413,
+    ErrorCode.VALIDATION_FAILED: 422,
+    ErrorCode.THROTTLED: 429,
+    ErrorCode.SERVER_ERROR: 500,
+}
+
+
+class ApiError(Exception):
+    """A refused request. Clients act on `code`; `message` is for developers."""
+
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.fields: dict[str, FieldErrorCode] = {}
+        self.headers: dict[str, str] = {}
+
+
+class ValidationFailedError(ApiError):
+    def __init__(self, fields: dict[str, FieldErrorCode]) -> None:
+        summary = ", ".join(f"{name}: {code}" for name, code in fields.items())
+        super().__init__(ErrorCode.VALIDATION_FAILED, f"Validation failed ({summary})")
+        self.fields = fields
+
+
+class ThrottledError(ApiError):
+    def __init__(self, retry_after_seconds: int) -> None:
+        message = f"Rate limit exceeded; retry after {retry_after_seconds} seconds"
+        super().__init__(ErrorCode.THROTTLED, message)
+        self.headers = {"Retry-After": str(retry_after_seconds)}

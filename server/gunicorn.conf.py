@@ -1,0 +1,10 @@
+"""Gunicorn loads this file from the working directory; command-line options override it."""
+
+import os
+
+wsgi_app = "config.wsgi"
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+# Each thread holds one persistent PostgreSQL connection.
+worker_class = "gthread"
+threads = 4
+preload_app = True

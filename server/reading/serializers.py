@@ -1,0 +1,79 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from books.models import MAX_PAGE_COUNT
+from core.fields import ClientTimestampField, LocalDateField
+from reading.models import MAX_LOG_SECONDS, MAX_READ_INDEX, LogSource
+from reading.rules import COMPLETE_PCT, ReadingStatus
+
+
+class ReadingStateSerializer(serializers.Serializer[Any]):
+    id = serializers.CharField()
+    member_id = serializers.UUIDField()
+    book_id = serializers.UUIDField()
+    status = serializers.ChoiceField(ReadingStatus.choices)
+    progress_pct = serializers.IntegerField()
+    read_index = serializers.IntegerField()
+    last_read_on = serializers.DateField(allow_null=True)
+    started_at = serializers.DateTimeField(allow_null=True)
+    finished_at = serializers.DateTimeField(allow_null=True)
+    status_updated_at = serializers.DateTimeField()
+
+
+class BookCompletionSerializer(serializers.Serializer[Any]):
+    id = serializers.CharField()
+    member_id = serializers.UUIDField()
+    book_id = serializers.UUIDField()
+    read_index = serializers.IntegerField()
+    date = serializers.DateField()
+
+
+class ReadingLogSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    member_id = serializers.UUIDField()
+    book_id = serializers.UUIDField()
+    date = serializers.DateField()
+    seconds = serializers.IntegerField()
+    pages_to = serializers.IntegerField(allow_null=True)
+    progress_pct = serializers.IntegerField(allow_null=True)
+    source = serializers.ChoiceField(LogSource.choices)  # type: ignore[assignment]
+    read_index = serializers.IntegerField()
+    created_at = serializers.DateTimeField()
+
+
+class StatusChangeRequestSerializer(serializers.Serializer[Any]):
+    member_id = serializers.UUIDField()
+    status = serializers.ChoiceField(ReadingStatus.choices)
+    read_index = serializers.IntegerField(min_value=0, max_value=MAX_READ_INDEX)
+    date = LocalDateField()
+    changed_at = ClientTimestampField()
+
+
+class LogRequestSerializer(serializers.Serializer[Any]):
+    member_id = serializers.UUIDField()
+    changed_at = ClientTimestampField()
+    pages_to = serializers.IntegerField(
+        min_value=1, max_value=MAX_PAGE_COUNT, allow_null=True, required=False
+    )
+    progress_pct = serializers.IntegerField(
+        min_value=0, max_value=COMPLETE_PCT, allow_null=True, required=False
+    )
+
+
+class LogCreateRequestSerializer(LogRequestSerializer):
+    id = serializers.UUIDField(source="log_id")
+    book_id = serializers.UUIDField()
+    date = LocalDateField()
+    seconds = serializers.IntegerField(min_value=1, max_value=MAX_LOG_SECONDS)
+    source = serializers.ChoiceField(LogSource.choices)  # type: ignore[assignment]
+    read_index = serializers.IntegerField(min_value=0, max_value=MAX_READ_INDEX)
+
+
+class LogUpdateRequestSerializer(LogRequestSerializer):
+    date = LocalDateField(required=False)
+    seconds = serializers.IntegerField(min_value=1, max_value=MAX_LOG_SECONDS, required=False)
+
+
+class LogDeleteQuerySerializer(serializers.Serializer[Any]):
+    member_id = serializers.UUIDField()

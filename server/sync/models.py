@@ -1,0 +1,28 @@
+from django.db import models
+
+from families.models import SyncedModel
+
+
+class TableName(models.TextChoices):
+    FAMILIES = "families"
+    MEMBERS = "members"
+    BOOKS = "books"
+    READING_STATES = "reading_states"
+    BOOK_COMPLETIONS = "book_completions"
+    READING_LOGS = "reading_logs"
+
+
+class Tombstone(SyncedModel):
+    """The record of a deleted row. It reaches other devices and blocks a repeated create."""
+
+    # A `TableName`, declared without `choices` so that a new table needs no migration here.
+    table = models.CharField(max_length=40)
+    row_id = models.TextField(db_collation="C")
+
+    class Meta(SyncedModel.Meta):
+        constraints = [
+            models.UniqueConstraint(fields=["family", "table", "row_id"], name="tombstone_unique"),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.table}/{self.row_id}"

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { expect, type Browser, type Page, type Route } from '@playwright/test';
 import { outputDirectory } from '../../../dev/commands/paths';
 import type { Login } from '../../../dev/demo/apiActions';
+import { overrideNavigatorOnline, setNavigatorOnline } from './navigatorOnline';
 
 const viewportHeight = 844;
 const safeAreaInsets = { top: 47, bottom: 34 };
@@ -54,6 +55,7 @@ export class TestDevice {
       permissions: ['clipboard-read', 'clipboard-write'],
     });
     const page = await context.newPage();
+    await overrideNavigatorOnline(page);
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 
@@ -79,11 +81,13 @@ export class TestDevice {
 
   async goOffline(): Promise<void> {
     await this.page.context().route(isAppFileUrl, serveAppFile);
+    await setNavigatorOnline(this.page, false);
     await this.page.context().setOffline(true);
   }
 
   async goOnline(): Promise<void> {
     await this.page.context().setOffline(false);
+    await setNavigatorOnline(this.page, true);
     await this.page.context().unroute(isAppFileUrl, serveAppFile);
   }
 

@@ -1,0 +1,157 @@
+import { createStore } from 'zustand';
+import { ApiClient } from '../api/ApiClient';
+import { fetchData, type Operation } from '../api/transport';
+import type { Account, Schemas } from '../api/types';
+import type { Device } from '../device/types';
+
+const SESSION_KEY = 'v1/session';
+const REFRESH_TOKEN_KEY = 'refresh_token';
+
+export interface SignedInSession {
+  status: 'signed_in';
+  serverUrl: string;
+  account: Account;
+  api: ApiClient;
+  /** The account had a family and lost it through someone else's action. */
+  wasRemoved: boolean;
+}
+
+export interface SignedOutSession {
+  status: 'signed_out';
+  /** The server last used, if any. */
+  serverUrl: string | null;
+  /** Set when the server ended the session, to pre-fill Sign in. */
+  expiredEmail: string | null;
+}
+
+export type Session = { status: 'loading' } | SignedOutSession | SignedInSession;
+
+interface StoredSession {
+  serverUrl: string;
+  account: Account | null;
+}
+
+/** Owns who is signed in. The refresh token is in the keychain; the access token is in memory. */
+export class SessionManager {
+  readonly store = createStore<Session>(() => ({ status: 'loading' }));
+  private readonly device: Device;
+
+  constructor(device: Device) {
+    this.device = device;
+  }
+
+  /** Reads the stored session. It needs no network, and signs out if storage is unreadable. */
+  async restoreSession(): Promise<void> {
+    try {
+      const [text, refreshToken] = await Promise.all([
+        this.device.storage.getItem(SESSION_KEY),
+        this.device.secrets.getSecret(REFRESH_TOKEN_KEY),
+      ]);
+      const stored = text === null ? null : (JSON.parse(text) as StoredSession);
+      if (stored?.account && refreshToken) {
+        this.setSignedIn(stored.serverUrl, stored.account, refreshToken, null);
+      } else {
+        this.setSignedOut(stored?.serverUrl ?? null, stored?.account?.email ?? null);
+      }
+    } catch (error) {
+      console.warn('stored session is unreadable', error);
+      this.setSignedOut(null, null);
+    }
+  }
+
+  signUp(serverUrl: string, body: Schemas['SignUpRequest']): Promise<void> {
+    return this.authenticate(serverUrl, (client) => client.POST('/auth/signup', { body }));
+  }
+
+  signIn(serverUrl: string, body: Schemas['SignInRequest']): Promise<void> {
+    return this.authenticate(serverUrl, (client) => client.POST('/auth/signin', { body }));
+  }
+
+  /** Works offline. Queued writes stay on the device for the account's next sign-in. */
+  async signOut(): Promise<void> {
+    const { serverUrl, api } = this.getSignedInSession();
+    await this.device.secrets.removeSecret(REFRESH_TOKEN_KEY);
+    this.setSignedOut(serverUrl, null);
+    // If the request fails, the session stays on the server, but nobody holds its token.
+    api.revokeSession().catch(() => undefined);
+    await this.storeSession({ serverUrl, account: null });
+  }
+
+  /** Records a membership change that this device made. */
+  async setAccount(account: Account): Promise<void> {
+    await this.updateAccount(this.getSignedInSession().api, account, false);
+  }
+
+  /** Asks the server for the account's membership, which another device may have changed. */
+  async refreshAccount(): Promise<void> {
+    const { api, account: previous, wasRemoved } = this.getSignedInSession();
+    const account = await api.fetchData((client) => client.GET('/account'));
+    const hadFamily = previous.member_id !== null || wasRemoved;
+    await this.updateAccount(api, account, hadFamily && account.member_id === null);
+  }
+
+  getSignedInSession(): SignedInSession {
+    const session = this.store.getState();
+    if (session.status !== 'signed_in') {
+      throw new Error(`session status is ${session.status}, expected signed_in`);
+    }
+    return session;
+  }
+
+  private async authenticate(
+    serverUrl: string,
+    operation: Operation<Schemas['AuthResult']>,
+  ): Promise<void> {
+    const result = await fetchData({ serverUrl, fetch: this.device.fetch }, operation);
+    // In this order, a kill between the steps never pairs a token with another account or server.
+    await this.storeSession({ serverUrl, account: null });
+    await this.device.secrets.setSecret(REFRESH_TOKEN_KEY, result.refresh_token);
+    await this.storeSession({ serverUrl, account: result.account });
+    this.setSignedIn(serverUrl, result.account, result.refresh_token, result.access_token);
+  }
+
+  private async updateAccount(
+    api: ApiClient,
+    account: Account,
+    wasRemoved: boolean,
+  ): Promise<void> {
+    if (!this.isCurrentClient(api)) return;
+    const session = this.getSignedInSession();
+    this.store.setState({ ...session, account, wasRemoved }, true);
+    await this.storeSession({ serverUrl: session.serverUrl, account });
+  }
+
+  /** False for the client of an earlier session, whose late replies must change nothing. */
+  private isCurrentClient(api: ApiClient): boolean {
+    const session = this.store.getState();
+    return session.status === 'signed_in' && session.api === api;
+  }
+
+  private setSignedIn(
+    serverUrl: string,
+    account: Account,
+    refreshToken: string,
+    accessToken: string | null,
+  ): void {
+    const api: ApiClient = new ApiClient({
+      serverUrl,
+      device: this.device,
+      refreshToken,
+      accessToken,
+      onSessionEnd: () => {
+        if (!this.isCurrentClient(api)) return;
+        this.setSignedOut(serverUrl, account.email);
+        this.device.secrets.removeSecret(REFRESH_TOKEN_KEY).catch(console.warn);
+      },
+    });
+    this.store.setState({ status: 'signed_in', serverUrl, account, api, wasRemoved: false }, true);
+  }
+
+  private setSignedOut(serverUrl: string | null, expiredEmail: string | null): void {
+    this.store.setState({ status: 'signed_out', serverUrl, expiredEmail }, true);
+  }
+
+  private storeSession(session: StoredSession): Promise<void> {
+    return this.device.storage.setItem(SESSION_KEY, JSON.stringify(session));
+  }
+}

@@ -1,0 +1,30 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { KeyValueStorage } from '../device/types';
+
+/** Settings of this device, shared by everyone who signs in on it. */
+export interface Preferences {
+  appearance: 'system' | 'light' | 'dark';
+  language: 'system' | 'en' | 'zh';
+}
+
+export type PreferencesStore = StoreApi<Preferences>;
+
+const DEFAULT_PREFERENCES: Preferences = { appearance: 'system', language: 'system' };
+
+/** Resolves once the stored values are loaded. `setState` persists a change. */
+export async function loadPreferencesStore(storage: KeyValueStorage): Promise<PreferencesStore> {
+  const store = createStore<Preferences>()(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: 'v1/preferences',
+      skipHydration: true,
+      storage: createJSONStorage(() => ({
+        getItem: (key) => storage.getItem(key),
+        setItem: (key, value) => storage.setItem(key, value),
+        removeItem: (key) => storage.removeItems([key]),
+      })),
+    }),
+  );
+  await store.persist.rehydrate();
+  return store;
+}

@@ -6,6 +6,8 @@ import type { paths } from './schema.generated';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+export type HttpClient = Client<paths>;
+
 export interface Reply<Data> {
   data?: Data;
   error?: unknown;
@@ -13,7 +15,7 @@ export interface Reply<Data> {
 }
 
 /** One call on the typed client. It may be invoked again after a token refresh. */
-export type Operation<Data> = (client: Client<paths>) => Promise<Reply<Data>>;
+export type Operation<Data> = (client: HttpClient) => Promise<Reply<Data>>;
 
 export interface Endpoint {
   serverUrl: string;

@@ -1,0 +1,98 @@
+import { createStore } from 'zustand';
+import type { KeyValueStorage } from '../device/types';
+import type { QueuedWrite } from './queuedWrite';
+import { isWriteType, type Write } from './writes/registry';
+
+export interface WriteQueueState {
+  writes: readonly QueuedWrite[];
+  /** Stored writes that could not be read. They stay in storage. */
+  unreadableCount: number;
+}
+
+function parseQueuedWrite(text: string | null): QueuedWrite {
+  const queued = JSON.parse(text ?? '') as QueuedWrite;
+  if (!isWriteType(queued.write.type)) {
+    throw new Error(`write ${queued.sequence} has an unknown type`);
+  }
+  return queued;
+}
+
+/** The persisted list of writes, one storage key each. Every change is stored before it shows. */
+export class WriteQueue {
+  readonly store = createStore<WriteQueueState>(() => ({ writes: [], unreadableCount: 0 }));
+  private readonly storage: KeyValueStorage;
+  /** Null until the queue is loaded, so that a new write cannot replace a stored one. */
+  private nextSequence: number | null = null;
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  constructor(storage: KeyValueStorage) {
+    this.storage = storage;
+  }
+
+  getWrites(): readonly QueuedWrite[] {
+    return this.store.getState().writes;
+  }
+
+  loadWrites(): Promise<void> {
+    return this.runInOrder(async () => {
+      const sequences = (await this.storage.getAllKeys()).map(Number).sort((a, b) => a - b);
+      const results = await Promise.allSettled(
+        sequences.map((sequence) => this.storage.getItem(String(sequence)).then(parseQueuedWrite)),
+      );
+      const writes = results.flatMap((result) =>
+        result.status === 'fulfilled' ? [result.value] : [],
+      );
+      this.nextSequence = (sequences[sequences.length - 1] ?? 0) + 1;
+      this.store.setState({ writes, unreadableCount: sequences.length - writes.length });
+    });
+  }
+
+  appendWrite(write: Write, queuedAt: string): Promise<void> {
+    return this.runInOrder(async () => {
+      if (this.nextSequence === null) throw new Error('the write queue is not loaded');
+      const queued: QueuedWrite = {
+        sequence: this.nextSequence++,
+        write,
+        queuedAt,
+        status: 'pending',
+        failure: null,
+        errorCount: 0,
+      };
+      await this.storeWrite(queued);
+      this.store.setState({ writes: [...this.getWrites(), queued] });
+    });
+  }
+
+  /** Does nothing if the write was removed meanwhile. */
+  updateWrite(sequence: number, changes: Partial<Omit<QueuedWrite, 'sequence'>>): Promise<void> {
+    return this.runInOrder(async () => {
+      const previous = this.getWrites().find((queued) => queued.sequence === sequence);
+      if (!previous) return;
+      const updated = { ...previous, ...changes };
+      await this.storeWrite(updated);
+      const writes = this.getWrites().map((queued) => (queued === previous ? updated : queued));
+      this.store.setState({ writes });
+    });
+  }
+
+  removeWrites(targets: readonly QueuedWrite[]): Promise<void> {
+    const sequences = new Set(targets.map((queued) => queued.sequence));
+    return this.runInOrder(async () => {
+      if (sequences.size === 0) return;
+      await this.storage.removeItems([...sequences].map(String));
+      const writes = this.getWrites().filter((queued) => !sequences.has(queued.sequence));
+      this.store.setState({ writes });
+    });
+  }
+
+  private storeWrite(queued: QueuedWrite): Promise<void> {
+    return this.storage.setItem(String(queued.sequence), JSON.stringify(queued));
+  }
+
+  /** Runs one task at a time, so that storage and memory see the same order. */
+  private runInOrder(task: () => Promise<void>): Promise<void> {
+    const result = this.lastTask.then(task);
+    this.lastTask = result.catch(() => undefined);
+    return result;
+  }
+}

@@ -44,7 +44,14 @@ const NATIVE_PACKAGE_IMPORTS = {
   message: 'Only src/device/native imports this package. Use the Device passed to App.',
 };
 
+const ICON_INDEX_IMPORTS = {
+  regex: '^lucide-react-native$',
+  allowTypeImports: true,
+  message: 'The index bundles every icon. Import from lucide-react-native/icons/<name>.',
+};
+
 const SHARED_IMPORT_RESTRICTIONS = [
+  ICON_INDEX_IMPORTS,
   TOOLING_IMPORTS,
   NATIVE_ADAPTER_IMPORTS,
   NATIVE_PACKAGE_IMPORTS,

@@ -19,6 +19,9 @@ class ISBNField(TextField):
 
     def to_internal_value(self, data: Any) -> str:
         text = super().to_internal_value(data)
+        # stdnum also accepts a 9-digit SBN, which here would be an ISBN-10 with a digit missing.
+        if sum(character.isalnum() for character in text) not in (10, 13):
+            self.fail("invalid")
         try:
             return isbn.to_isbn13(isbn.validate(text))
         except ISBNValidationError:

@@ -5,6 +5,7 @@ import os
 os.environ.setdefault("DATABASE_URL", "postgres://postgres@127.0.0.1:5432/hearthleaf")
 os.environ["SECRET_KEY"] = "test-secret-key-that-is-longer-than-32-bytes"
 os.environ["PUBLIC_URL"] = "http://testserver"
+os.environ["SIGNUP_LIMIT_PER_HOUR"] = "20"
 
 from config.settings import *  # noqa: F403
 from config.settings import DATABASES

@@ -6,7 +6,7 @@ import { InlineAlert } from './InlineAlert';
 import { Sheet, type SheetControlProps } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmSheetProps extends SheetControlProps {
+export interface ConfirmSheetProps extends SheetControlProps {
   title: string;
   message: string;
   confirmLabel: string;

@@ -2,6 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** What was typed on Sign in or Sign up before switching to the other. */
+export interface AuthDraft {
+  email: string;
+  serverUrl: string;
+}
+
 export type TabParamList = {
   Bookshelf: undefined;
   Growth: undefined;
@@ -10,8 +16,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
-  SignIn: undefined;
-  SignUp: undefined;
+  SignIn: AuthDraft | undefined;
+  SignUp: AuthDraft | undefined;
   FamilySetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   BookDetail: { bookId: string };

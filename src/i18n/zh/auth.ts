@@ -2,5 +2,53 @@ import type { auth as english } from '../en/auth';
 import type { ChineseTranslation } from '../types';
 
 export const auth: ChineseTranslation<typeof english> = {
-  title: '登录',
+  welcome: {
+    headline: '一个书架，\n全家一起读',
+    message: '共享藏书，记录阅读，见证每个人的成长。',
+  },
+  signIn: {
+    title: '欢迎回来',
+    message: '登录后即可打开家里的书架。',
+    action: '登录',
+    switchAction: '还没有账号？去注册',
+    sessionExpired: '登录已过期，请重新登录。未同步的更改仍会保留。',
+  },
+  signUp: {
+    title: '创建账号',
+    message: '接下来，你可以创建或加入一个家庭。',
+    action: '创建账号',
+    switchAction: '已有账号？去登录',
+  },
+  displayName: {
+    label: '你的名字',
+    hint: '家人会看到这个名字。',
+    required: '请输入你的名字。',
+    tooLong: '最多 {{max}} 个字符。',
+  },
+  email: {
+    label: '邮箱',
+    required: '请输入邮箱地址。',
+    invalid: '请输入形如 name@example.com 的地址。',
+  },
+  password: {
+    label: '密码',
+    hint: '至少 {{min}} 个字符。',
+    required: '请输入密码。',
+    tooShort: '密码至少需要 {{min}} 个字符。',
+  },
+  serverUrl: {
+    label: '服务器地址',
+    hint: '全家人需要使用同一个服务器。',
+    required: '请输入家庭服务器的地址。',
+    invalid: '请输入形如 https://books.example.com 的地址。',
+    httpsRequired: '地址必须以 https:// 开头。',
+  },
+  signOut: {
+    action: '退出登录',
+    title: '要退出登录吗？',
+    message: '家里的书架会保留在服务器上，你可以随时重新登录。',
+    unsyncedWarning_other:
+      '有 {{count}} 项更改尚未同步。在你用这台设备重新登录之前，家人看不到这些更改。',
+    confirmUnsynced: '仍然退出',
+  },
 };

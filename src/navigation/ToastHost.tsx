@@ -8,11 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore } from '../state/toastStore';
 import { createStyles } from '../theme/createStyles';
 import { sizes, spacing } from '../theme/tokens';
-import { Button } from './Button';
-import { FadeInView } from './FadeInView';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { Button } from '../components/Button';
+import { FadeInView } from '../components/FadeInView';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useAnnouncement } from '../components/useAnnouncement';
 
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 6000;

@@ -86,7 +86,7 @@ const useStyles = createStyles(({ colors, opacities, radii, sizes, spacing }) =>
   accent: { backgroundColor: colors.accent },
   raised: { backgroundColor: colors.tile, borderWidth: sizes.border, borderColor: colors.border },
   destructive: { backgroundColor: colors.dangerFill },
-  link: { paddingHorizontal: 0 },
+  link: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 }));

@@ -8,7 +8,6 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface ErrorBoundaryProps {
-  onError?: () => void;
   children: ReactNode;
 }
 
@@ -22,10 +21,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
-  }
-
-  override componentDidCatch(): void {
-    this.props.onError?.();
   }
 
   override render(): ReactNode {

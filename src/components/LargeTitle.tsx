@@ -9,6 +9,7 @@ interface LargeTitleProps {
   title: string;
   eyebrow?: string;
   subtitle?: string;
+  introduction?: string;
   actions?: ReactNode;
   /** True while the top bar repeats the title and actions. */
   isCovered: boolean;
@@ -18,6 +19,7 @@ export function LargeTitle({
   title,
   eyebrow,
   subtitle,
+  introduction,
   actions,
   isCovered,
 }: LargeTitleProps): ReactElement {
@@ -38,6 +40,11 @@ export function LargeTitle({
             {subtitle}
           </Text>
         )}
+        {introduction !== undefined && (
+          <Text color="textSecondary" style={styles.introduction}>
+            {introduction}
+          </Text>
+        )}
       </View>
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
@@ -47,5 +54,6 @@ export function LargeTitle({
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: spacing.xxs },
+  introduction: { marginTop: spacing.xs, marginBottom: spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -29,6 +29,8 @@ export interface ScreenFrameProps {
   titleMode?: 'large' | 'bar' | 'custom';
   eyebrow?: string;
   subtitle?: string;
+  /** A sentence below the large title. */
+  introduction?: string;
   /** Round buttons, opposite the title. */
   actions?: ReactNode;
   /** Drawn behind the content from the top edge of the window. It does not scroll. */
@@ -57,6 +59,7 @@ export function ScreenFrame({
   titleMode = 'large',
   eyebrow,
   subtitle,
+  introduction,
   actions,
   backdrop,
   footer,
@@ -93,6 +96,7 @@ export function ScreenFrame({
           title={title}
           eyebrow={eyebrow}
           subtitle={subtitle}
+          introduction={introduction}
           actions={hasFixedBar ? undefined : actions}
           isCovered={isCollapsed}
         />

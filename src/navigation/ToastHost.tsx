@@ -55,7 +55,6 @@ export function ToastHost(): ReactElement | null {
             variant="link"
             size="small"
             label={t('common.undo')}
-            style={styles.undo}
             onPress={() => {
               dismissToast();
               toast.onUndo?.();
@@ -89,5 +88,4 @@ const useStyles = createStyles(({ colors, radii }) => ({
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   message: { flexShrink: 1, paddingVertical: spacing.md },
-  undo: { minWidth: sizes.touchTarget },
 }));

@@ -2,7 +2,6 @@ export const profile = {
   title: 'Profile',
   name: {
     edit: 'Edit name',
-    saved: 'Name saved',
   },
   interests: {
     title: 'Reading interests',
@@ -14,7 +13,6 @@ export const profile = {
     duplicate: 'You already have this interest.',
     tooMany: 'You can have up to {{max}} interests.',
     tooLong: 'Use {{max}} characters or fewer.',
-    saved: 'Interests saved',
   },
   settings: {
     caption: 'Settings',

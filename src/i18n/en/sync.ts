@@ -20,7 +20,6 @@ export const sync = {
   pending: 'Pending',
   failed: 'Failed',
   syncNow: 'Sync now',
-  noneUnsynced: 'None',
   message: 'These are saved on this device and are sent in order.',
   empty: {
     title: 'No unsynced changes',

@@ -5,7 +5,6 @@ export const profile: ChineseTranslation<typeof english> = {
   title: '我的',
   name: {
     edit: '修改名字',
-    saved: '名字已保存',
   },
   interests: {
     title: '阅读兴趣',
@@ -17,7 +16,6 @@ export const profile: ChineseTranslation<typeof english> = {
     duplicate: '你已经添加过这个兴趣。',
     tooMany: '最多可以添加 {{max}} 个兴趣。',
     tooLong: '最多 {{max}} 个字符。',
-    saved: '兴趣已保存',
   },
   settings: {
     caption: '设置',

@@ -20,7 +20,6 @@ export const sync: ChineseTranslation<typeof english> = {
   pending: '待同步',
   failed: '失败',
   syncNow: '立即同步',
-  noneUnsynced: '无',
   message: '这些更改已保存在本机，将按顺序发送。',
   empty: {
     title: '没有待同步的更改',

@@ -1,0 +1,42 @@
+import Languages from 'lucide-react-native/icons/languages';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../components/ListGroup';
+import { useAppServices, usePreferences } from '../../state/appServices';
+import { OptionRow } from './OptionRow';
+
+export function SettingsGroup(): ReactElement {
+  const { t } = useTranslation();
+  const { preferencesStore } = useAppServices();
+  const preferences = usePreferences();
+
+  return (
+    <ListGroup caption={t('profile.settings.caption')}>
+      <OptionRow
+        icon={SunMoon}
+        title={t('profile.settings.appearance')}
+        options={[
+          { value: 'system', label: t('profile.settings.system') },
+          { value: 'light', label: t('profile.settings.light') },
+          { value: 'dark', label: t('profile.settings.dark') },
+        ]}
+        value={preferences.appearance}
+        onChange={(appearance) => preferencesStore.setState({ appearance })}
+      />
+      <OptionRow
+        icon={Languages}
+        title={t('profile.settings.language')}
+        // Each language is named in itself, so that its readers can find it.
+        options={[
+          { value: 'system', label: t('profile.settings.system') },
+          { value: 'en', label: 'English' },
+          { value: 'zh', label: '简体中文' },
+        ]}
+        value={preferences.language}
+        onChange={(language) => preferencesStore.setState({ language })}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { AddBookScreen } from '../screens/AddBookScreen';
+import { BookDetailScreen } from '../screens/BookDetailScreen';
+import { EditBookScreen } from '../screens/EditBookScreen';
+import { FamilySetupScreen } from '../screens/FamilySetupScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { UnsyncedChangesScreen } from '../screens/UnsyncedChangesScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useSession } from '../state/appServices';
+import type { EngineStore } from '../sync/engineStore';
+import { SyncEngineContext } from '../sync/hooks';
+import type { Theme } from '../theme/theme';
+import { useTheme } from '../theme/ThemeProvider';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const screenOptions = { headerShown: false };
+
+const expiredSessionState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, primary: colors.accent, background: colors.background },
+  };
+}
+
+/**
+ * Shows the screens of the session's stage. Each stage has its own key, so its screens and history
+ * unmount in the same render that takes their session or sync engine away.
+ */
+export function RootNavigator({ engineStore }: { engineStore: EngineStore }): ReactElement {
+  const session = useSession();
+  const { engine } = useStore(engineStore);
+  const theme = createNavigationTheme(useTheme());
+
+  if (session.status !== 'signed_in') {
+    const isExpired = session.status === 'signed_out' && session.expiredEmail !== null;
+    return (
+      <NavigationContainer
+        key="signed_out"
+        theme={theme}
+        initialState={isExpired ? expiredSessionState : undefined}
+      >
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    );
+  }
+
+  if (!engine) {
+    return (
+      <NavigationContainer key="no_family" theme={theme}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    );
+  }
+
+  return (
+    <SyncEngineContext key={engine.memberId} value={engine}>
+      <NavigationContainer theme={theme}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+          <Stack.Screen name="AddBook" component={AddBookScreen} />
+          <Stack.Screen name="EditBook" component={EditBookScreen} />
+          <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SyncEngineContext>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Screen } from '../components/Screen';
+import { Skeleton } from '../components/Skeleton';
+import { InviteCard } from '../features/family/InviteCard';
+import { MemberList } from '../features/family/MemberList';
+import { AccountCard } from '../features/profile/AccountCard';
+import { AccountGroup } from '../features/profile/AccountGroup';
+import { SettingsGroup } from '../features/profile/SettingsGroup';
+import { SyncBanner } from '../features/sync/SyncBanner';
+import { useSession } from '../state/appServices';
+import { useCurrentMember, useFamily, useSyncEngine } from '../sync/hooks';
+import { createStyles } from '../theme/createStyles';
+import { radii } from '../theme/tokens';
+
+export function ProfileScreen(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const engine = useSyncEngine();
+  const session = useSession();
+  const family = useFamily();
+  const member = useCurrentMember();
+
+  if (session.status !== 'signed_in') {
+    return null;
+  }
+  return (
+    <Screen title={t('profile.title')} subtitle={family?.name} onRefresh={() => engine.syncNow()}>
+      <SyncBanner />
+      <View style={styles.sections}>
+        {member ? (
+          <>
+            <AccountCard member={member} email={session.account.email} />
+            <MemberList currentMember={member} />
+            <InviteCard />
+          </>
+        ) : (
+          <>
+            <Skeleton height={176} radius={radii.card} />
+            <Skeleton height={132} radius={radii.group} />
+          </>
+        )}
+        <SettingsGroup />
+        <AccountGroup serverUrl={session.serverUrl} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  sections: { gap: spacing.xl },
+}));

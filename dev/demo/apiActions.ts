@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import createClient, { type Client } from 'openapi-fetch';
 import type { paths } from '../../src/api/schema.generated';
+import type { Schemas } from '../../src/api/types';
+import { TABLE_NAMES } from '../../src/domain/tables';
 
-type JsonContent<Holder> = Holder extends { content: { 'application/json': infer Body } }
-  ? Body
-  : never;
-type BookBody = JsonContent<paths['/books']['post']['requestBody']>;
-type StateBody = JsonContent<paths['/books/{book_id}/state']['put']['requestBody']>;
-type LogBody = JsonContent<paths['/logs']['post']['requestBody']>;
-type SyncPage = JsonContent<paths['/sync']['get']['responses'][200]>;
+type BookBody = Schemas['BookCreateRequest'];
+type StateBody = Schemas['StatusChangeRequest'];
+type LogBody = Schemas['LogCreateRequest'];
 
 export type BookFields = Pick<BookBody, 'title'> & Partial<BookBody>;
 export type StatusFields = Pick<StateBody, 'status' | 'date'> & Partial<StateBody>;
 export type LogFields = Pick<LogBody, 'date' | 'seconds'> & Partial<LogBody>;
-export type FamilyRows = SyncPage['rows'];
+export type FamilyRows = Schemas['SyncRows'];
 
 export interface ServerAddress {
   url: string;
@@ -89,7 +87,7 @@ export async function fetchFamilyRows(member: ApiMember): Promise<FamilyRows> {
   while (page.has_more) {
     const query = { cursor: page.cursor };
     page = requireValue((await member.client.GET('/sync', { params: { query } })).data, 'body');
-    for (const table of Object.keys(rows) as (keyof FamilyRows)[]) {
+    for (const table of TABLE_NAMES) {
       const tableRows: unknown[] = rows[table];
       tableRows.push(...page.rows[table]);
     }

@@ -1,0 +1,105 @@
+import { Hono } from 'hono';
+import type { Clock } from '../../src/device/types';
+import { RequestError } from './errors';
+import { createAccountRoutes } from './routes/accounts';
+import { createBookRoutes } from './routes/books';
+import { createFamilyRoutes } from './routes/families';
+import { createMemberRoutes } from './routes/members';
+import { createReadingRoutes } from './routes/reading';
+import { createSyncRoutes } from './routes/sync';
+import type { ServerState } from './serverState';
+import { SessionStore } from './SessionStore';
+
+/** Longer than the app's request timeout. */
+const defaultSlowDelayMs = 20_000;
+
+/**
+ * - `slow` processes each request at once, and delays the response.
+ * - `unreachable` rejects like a network error, and processes nothing.
+ * - `refusing` replies 403 `forbidden` to each write. Reads and `/auth/*` work.
+ */
+export const fakeServerModes = ['normal', 'slow', 'unreachable', 'refusing'] as const;
+
+export type FakeServerMode = (typeof fakeServerModes)[number];
+
+export interface FakeServerOptions {
+  /** Expires tokens and invite codes, and limits dates. Defaults to the system clock. */
+  clock?: Clock;
+  /** The maximum number of rows and tombstones in one sync page. */
+  pageSize?: number;
+}
+
+export interface FakeServer {
+  /** Routes by the request's path, and ignores its host. */
+  fetch(request: Request): Promise<Response>;
+  setMode(mode: FakeServerMode, slowDelayMs?: number): void;
+}
+
+function createApp(state: ServerState): Hono {
+  return new Hono()
+    .get('/health', (context) => context.body(null, 204))
+    .route('/', createAccountRoutes(state))
+    .route('/', createFamilyRoutes(state))
+    .route('/', createMemberRoutes(state))
+    .route('/', createBookRoutes(state))
+    .route('/', createReadingRoutes(state))
+    .route('/', createSyncRoutes(state))
+    .notFound(() => new RequestError('not_found', 'No route matches the path').toResponse())
+    .onError((error) => {
+      if (error instanceof RequestError) {
+        return error.toResponse();
+      }
+      console.error(error);
+      return new RequestError('server_error', error.message).toResponse();
+    });
+}
+
+function isRefusable(request: Request): boolean {
+  return request.method !== 'GET' && !new URL(request.url).pathname.startsWith('/auth/');
+}
+
+function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    signal.throwIfAborted();
+    const timer = setTimeout(resolve, delayMs);
+    signal.addEventListener('abort', () => {
+      clearTimeout(timer);
+      reject(new DOMException('The request was aborted', 'AbortError'));
+    });
+  });
+}
+
+/** Every route of docs/api.md, in memory. */
+export function createFakeServer({
+  clock = { getNow: () => new Date() },
+  pageSize = 5000,
+}: FakeServerOptions = {}): FakeServer {
+  const app = createApp({
+    clock,
+    pageSize,
+    accountsById: new Map(),
+    sessions: new SessionStore(clock),
+    families: new Set(),
+  });
+  let behavior = { mode: 'normal' as FakeServerMode, slowDelayMs: defaultSlowDelayMs };
+
+  return {
+    async fetch(request) {
+      const { mode, slowDelayMs } = behavior;
+      if (mode === 'unreachable') {
+        throw new TypeError('Network request failed');
+      }
+      if (mode === 'refusing' && isRefusable(request)) {
+        return new RequestError('forbidden', 'The fake server is in mode refusing').toResponse();
+      }
+      const response = await app.fetch(request);
+      if (mode === 'slow') {
+        await waitUnlessAborted(slowDelayMs, request.signal);
+      }
+      return response;
+    },
+    setMode(mode, slowDelayMs = defaultSlowDelayMs) {
+      behavior = { mode, slowDelayMs };
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import type { ErrorCode, FieldErrorCode, Schemas } from '../../src/api/types';
+
+const statusByErrorCode: Record<ErrorCode, number> = {
+  malformed_request: 400,
+  not_authenticated: 401,
+  invalid_credentials: 401,
+  invalid_refresh_token: 401,
+  no_family: 403,
+  forbidden: 403,
+  not_found: 404,
+  method_not_allowed: 405,
+  already_in_family: 409,
+  ownership_not_transferred: 409,
+  family_has_members: 409,
+  request_too_large: 413,
+  validation_failed: 422,
+  throttled: 429,
+  server_error: 500,
+};
+
+/** Thrown by a route to reply with the API's error shape. */
+export class RequestError extends Error {
+  fields: Record<string, FieldErrorCode> = {};
+  headers: Record<string, string> = {};
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  toResponse(): Response {
+    const body: Schemas['Error'] = { code: this.code, message: this.message, fields: this.fields };
+    return Response.json(body, { status: statusByErrorCode[this.code], headers: this.headers });
+  }
+}
+
+export function createValidationError(fields: Record<string, FieldErrorCode>): RequestError {
+  const error = new RequestError('validation_failed', `Invalid fields: ${JSON.stringify(fields)}`);
+  error.fields = fields;
+  return error;
+}

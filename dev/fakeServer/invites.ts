@@ -1,0 +1,24 @@
+import { randomInt } from 'node:crypto';
+import type { Family } from '../../src/api/types';
+import { LIMITS } from '../../src/domain/validation';
+
+const alphabet = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+const lifetimeMs = 14 * 24 * 60 * 60 * 1000;
+
+export function createInvite(now: Date): Pick<Family, 'invite_code' | 'invite_expires_at'> {
+  const characters = Array.from({ length: LIMITS.inviteCodeLength }, () =>
+    alphabet.charAt(randomInt(alphabet.length)),
+  );
+  return {
+    invite_code: characters.join(''),
+    invite_expires_at: new Date(now.getTime() + lifetimeMs).toISOString(),
+  };
+}
+
+export function isInviteValid(family: Family, inviteCode: string, now: Date): boolean {
+  return (
+    family.invite_code === inviteCode &&
+    family.invite_expires_at !== null &&
+    Date.parse(family.invite_expires_at) > now.getTime()
+  );
+}

@@ -1,0 +1,84 @@
+import { Hono } from 'hono';
+import { z } from 'zod';
+import type { Book } from '../../../src/api/types';
+import { createBook, updateBook } from '../../../src/domain/bookMutations';
+import { canManageBook } from '../../../src/domain/members';
+import type { BookTableName } from '../../../src/domain/tables';
+import {
+  authorsSchema,
+  descriptionSchema,
+  isbnSchema,
+  pageCountSchema,
+  titleSchema,
+} from '../../../src/domain/validation';
+import { authorizeMember, getCaller } from '../authorization';
+import { RequestError } from '../errors';
+import { idSchema, readBody } from '../input';
+import { isRepeatedCreate, type Membership, type ServerState } from '../serverState';
+
+const childTableNames: BookTableName[] = ['reading_states', 'book_completions', 'reading_logs'];
+
+const optionalFieldsSchema = z
+  .object({
+    title: titleSchema,
+    authors: authorsSchema,
+    isbn: isbnSchema.nullable(),
+    description: descriptionSchema,
+    page_count: pageCountSchema.nullable(),
+    has_paper_copy: z.boolean(),
+  })
+  .partial();
+const createSchema = optionalFieldsSchema.extend({
+  id: idSchema,
+  member_id: idSchema,
+  title: titleSchema,
+});
+const updateSchema = optionalFieldsSchema.extend({
+  member_id: idSchema,
+  is_archived: z.boolean().optional(),
+});
+
+function getManagedBook({ store, member }: Membership, bookId: string): Book {
+  const book = store.getRow('books', bookId);
+  if (!canManageBook(member, book)) {
+    throw new RequestError('forbidden', `Member ${member.id} may not change book ${bookId}`);
+  }
+  return book;
+}
+
+export function createBookRoutes(state: ServerState): Hono {
+  const routes = new Hono();
+
+  routes.post('/books', async (context) => {
+    const caller = getCaller(state, context);
+    const body = await readBody(context, createSchema);
+    authorizeMember(caller, body.member_id);
+    if (!isRepeatedCreate(state, caller, 'books', body.id)) {
+      caller.store.write((draft) => createBook(draft, body, state.clock.getNow().toISOString()));
+    }
+    return context.body(null, 204);
+  });
+
+  routes.patch('/books/:bookId', async (context) => {
+    const caller = getCaller(state, context);
+    const body = await readBody(context, updateSchema);
+    authorizeMember(caller, body.member_id);
+    const book = getManagedBook(caller, context.req.param('bookId'));
+    caller.store.write((draft) => updateBook(draft, book.id, body));
+    return context.body(null, 204);
+  });
+
+  routes.delete('/books/:bookId', (context) => {
+    const caller = getCaller(state, context);
+    const book = getManagedBook(caller, context.req.param('bookId'));
+    caller.store.write((draft) => {
+      for (const table of childTableNames) {
+        draft.getRowsForBook(table, book.id).forEach((row) => draft.removeRow(table, row.id));
+      }
+      draft.removeRow('books', book.id);
+    });
+    return context.body(null, 204);
+  });
+
+  return routes;
+}

@@ -1,0 +1,58 @@
+import { Hono } from 'hono';
+import { z } from 'zod';
+import { updateMember } from '../../../src/domain/members';
+import { displayNameSchema, interestsSchema } from '../../../src/domain/validation';
+import {
+  authorizeMember,
+  authorizeOwner,
+  getAccount,
+  getActiveMember,
+  getCaller,
+} from '../authorization';
+import { RequestError } from '../errors';
+import { readBody } from '../input';
+import { createInvite } from '../invites';
+import type { Membership, ServerState } from '../serverState';
+
+const updateSchema = z
+  .object({ display_name: displayNameSchema, interests: interestsSchema })
+  .partial();
+
+function deactivateMember({ store, member }: Membership, now: Date): void {
+  if (member.role === 'owner') {
+    throw new RequestError('ownership_not_transferred', `Member ${member.id} is the owner`);
+  }
+  store.writeMembership((draft) => {
+    draft.putRow('members', { ...member, is_active: false, is_guardian: false });
+    draft.putRow('families', { ...store.getFamily(), ...createInvite(now) });
+  });
+}
+
+export function createMemberRoutes(state: ServerState): Hono {
+  const routes = new Hono();
+
+  routes.patch('/members/:memberId', async (context) => {
+    const account = getAccount(state, context);
+    const caller = getCaller(state, context);
+    const body = await readBody(context, updateSchema);
+    authorizeMember(caller, context.req.param('memberId'));
+    caller.store.write((draft) => updateMember(draft, caller.member.id, body));
+    account.displayName = body.display_name ?? account.displayName;
+    return context.body(null, 204);
+  });
+
+  routes.delete('/members/:memberId', (context) => {
+    const caller = getCaller(state, context);
+    authorizeOwner(caller);
+    const member = getActiveMember(caller, context.req.param('memberId'));
+    deactivateMember({ store: caller.store, member }, state.clock.getNow());
+    return context.body(null, 204);
+  });
+
+  routes.post('/family/leave', (context) => {
+    deactivateMember(getCaller(state, context), state.clock.getNow());
+    return context.body(null, 204);
+  });
+
+  return routes;
+}

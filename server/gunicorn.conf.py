@@ -8,3 +8,5 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_class = "gthread"
 threads = 4
 preload_app = True
+# The control socket has one default path per user, on which several instances would collide.
+control_socket_disable = True

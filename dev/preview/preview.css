@@ -18,12 +18,6 @@ body,
   background: Canvas;
 }
 
-/* A phone draws no focus ring around a text field. */
-input,
-textarea {
-  outline: none;
-}
-
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;

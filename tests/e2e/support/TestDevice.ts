@@ -1,7 +1,9 @@
 import path from 'node:path';
-import { expect, type Browser, type Page, type Route } from '@playwright/test';
+import { expect, type Browser, type Locator, type Page, type Route } from '@playwright/test';
 import { outputDirectory } from '../../../dev/commands/paths';
 import type { Login } from '../../../dev/demo/apiActions';
+import { auth as english } from '../../../src/i18n/en/auth';
+import { auth as chinese } from '../../../src/i18n/zh/auth';
 import { overrideNavigatorOnline, setNavigatorOnline } from './navigatorOnline';
 
 const viewportHeight = 844;
@@ -16,6 +18,10 @@ export interface DeviceOptions {
   /** An IANA name. Defaults to this process's time zone. */
   timeZone?: string;
   width?: number;
+}
+
+function matchEither(englishText: string, chineseText: string): RegExp {
+  return new RegExp(`^(${englishText}|${chineseText})$`);
 }
 
 function isApiUrl(url: URL): boolean {
@@ -65,12 +71,24 @@ export class TestDevice {
     return device;
   }
 
-  /** Fills in the Sign in screen, and waits for the app to leave it. */
+  /** Signs in from the Welcome or Sign in screen, in either language, and waits to leave it. */
   async signIn({ email, password }: Pick<Login, 'email' | 'password'>): Promise<void> {
-    const passwordField = this.page.locator('input[type=password]:visible');
-    await this.page.locator('input:is([type=email], [inputmode=email]):visible').fill(email);
+    const signInButton = this.page.getByRole('button', {
+      name: matchEither(english.signIn.action, chinese.signIn.action),
+    });
+    const emailField = this.getVisibleField(matchEither(english.email.label, chinese.email.label));
+    const passwordField = this.getVisibleField(
+      matchEither(english.password.label, chinese.password.label),
+    );
+
+    await signInButton.waitFor();
+    const isWelcomeScreen = await emailField.isHidden();
+    if (isWelcomeScreen) {
+      await signInButton.click();
+    }
+    await emailField.fill(email);
     await passwordField.fill(password);
-    await this.page.getByRole('button', { name: /^(Sign in|登录)$/i }).click();
+    await signInButton.click();
     await expect(passwordField).toBeHidden({ timeout: 20_000 });
   }
 
@@ -120,5 +138,9 @@ export class TestDevice {
 
   async close(): Promise<void> {
     await this.page.context().close();
+  }
+
+  private getVisibleField(label: RegExp): Locator {
+    return this.page.getByLabel(label).filter({ visible: true });
   }
 }

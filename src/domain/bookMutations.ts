@@ -17,7 +17,7 @@ export function createBook(
     isbn: request.isbn ?? null,
     description: request.description ?? '',
     page_count: request.page_count ?? null,
-    has_paper_copy: request.has_paper_copy ?? true,
+    has_paper_copy: request.has_paper_copy ?? false,
     is_archived: false,
     added_by_id: request.member_id,
     created_at: createdAt,

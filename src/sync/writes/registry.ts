@@ -20,7 +20,8 @@ export function isWriteType(type: string): type is WriteType {
 }
 
 export function getHandler(write: Write): WriteHandler<Write> {
-  return HANDLERS[write.type];
+  // The compiler cannot correlate `write.type` with the handler that it selects.
+  return HANDLERS[write.type] as WriteHandler<Write>;
 }
 
 export function getEntityKeys(write: Write): [EntityKey, ...EntityKey[]] {

@@ -120,6 +120,7 @@ export async function seedDemoFamilyOnce(server: ServerAddress): Promise<void> {
     body: { email: demoOwner.email, password: demoPassword },
   });
   if (response.status === 401) {
+    console.log('Creating the demo family...');
     await seedDemoFamily(server);
   }
 }

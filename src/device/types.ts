@@ -1,5 +1,16 @@
 import type { ComponentType } from 'react';
 
+import type { AudioPlayer } from './audioPlayer';
+import type { BarcodeScannerProps } from './barcodeScanner';
+import type { FileStore } from './files';
+import type { KeepAwake } from './keepAwake';
+import type { Links } from './links';
+import type { Permissions } from './permissions';
+import type { DocumentPicker, PhotoPicker } from './pickers';
+import type { Recorder } from './recorder';
+import type { Sharing } from './sharing';
+import type { WebViewProps } from './webView';
+
 export type Unsubscribe = () => void;
 
 /** Persistent strings. A value must stay under 1 MB, or Android cannot read it back. */
@@ -55,12 +66,25 @@ export interface Device {
   lifecycle: AppLifecycle;
   clock: Clock;
   clipboard: Clipboard;
+  files: FileStore;
+  documentPicker: DocumentPicker;
+  photoPicker: PhotoPicker;
+  permissions: Permissions;
+  sharing: Sharing;
+  links: Links;
+  keepAwake: KeepAwake;
+  audioPlayer: AudioPlayer;
+  recorder: Recorder;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
+  WebView: ComponentType<WebViewProps>;
   /** The system calendar, shown for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   fetch(request: Request): Promise<Response>;
   createUuid(): string;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
+  /** The model, such as `iPad` or `Pixel 8`. It does not name the owner. */
+  getDeviceName(): string;
   hideSplashScreen(): void;
 }
 

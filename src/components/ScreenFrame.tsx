@@ -122,13 +122,21 @@ export function ScreenFrame({
     },
   };
   const topInsetStyle = { marginTop: insets.top + (hasFixedBar ? sizes.topBar : 0) };
+  const footerPadding = Math.max(bottomInset, spacing.lg);
   const footerInsetStyle = {
     paddingHorizontal: sidePadding,
-    paddingBottom: Math.max(bottomInset, spacing.lg),
+    paddingBottom: footerPadding,
   };
 
+  // The keyboard covers the home indicator, so the footer needs no inset above it.
+  const keyboardOffset = footer ? spacing.md - footerPadding : 0;
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}
+    >
       {backdrop && (
         <View aria-hidden style={styles.backdrop}>
           {backdrop}

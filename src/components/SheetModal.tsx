@@ -104,9 +104,10 @@ export function SheetModal({
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - openRatio.get()) * windowHeight + dragOffset.get() }],
   }));
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
   const insetStyle = {
     marginTop: insets.top + spacing.xxl,
-    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    paddingBottom: bottomPadding,
   };
 
   return (
@@ -129,7 +130,11 @@ export function SheetModal({
             style={styles.root}
           />
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={styles.dock}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={spacing.md - bottomPadding}
+          style={styles.dock}
+        >
           <Animated.View
             onAccessibilityEscape={onRequestClose}
             style={[styles.panel, !isOpen && styles.closing, insetStyle, slideStyle]}

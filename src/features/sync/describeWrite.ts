@@ -10,7 +10,9 @@ import type { WriteFailure } from '../../sync/queuedWrite';
 import type { Write } from '../../sync/writes/registry';
 
 type FieldName = keyof typeof sync.fields;
-type DescribedFields = Partial<Pick<Book & Member & ReadingLog & ReadingState, FieldName>>;
+type DescribedFields = Partial<
+  Pick<Book & Member & ReadingLog & Pick<ReadingState, 'status'>, FieldName>
+>;
 
 export interface WriteDetail {
   label: string;
@@ -97,7 +99,7 @@ export function describeFailure(t: TFunction, { code, fields }: WriteFailure): s
     .map((name) =>
       t('sync.fieldError', {
         field: t(`sync.fields.${name}`),
-        error: getFieldErrorText(t, fields[name]),
+        error: getFieldErrorText(t, fields[name]) ?? '',
       }),
     );
   return lines.length > 0 ? lines.join('\n') : getApiErrorText(t, code);

@@ -10,7 +10,7 @@ export interface CoverPalette {
 }
 
 // prettier-ignore
-export const coverPalettes = [
+export const coverPalettes: readonly [CoverPalette, ...CoverPalette[]] = [
   { top: '#277A62', bottom: '#1F5148', light: '#57D3AA', medium: '#2AA191', dark: '#164A4E', highlight: '#F6E9A8' },
   { top: '#8A3B2F', bottom: '#55301F', light: '#F09A6B', medium: '#BC5B3B', dark: '#3F1B15', highlight: '#FBDF7E' },
   { top: '#47772A', bottom: '#2A551E', light: '#9BE564', medium: '#4FA23C', dark: '#18440F', highlight: '#E6F7A1' },
@@ -22,7 +22,7 @@ export const coverPalettes = [
   { top: '#A02F4C', bottom: '#611C38', light: '#FA8F9B', medium: '#D04A68', dark: '#451228', highlight: '#FFD9B0' },
   { top: '#16707D', bottom: '#124457', light: '#62D8DC', medium: '#239BAB', dark: '#0C3242', highlight: '#FFC9A3' },
   { top: '#44546B', bottom: '#252E40', light: '#A9BCD6', medium: '#657C9E', dark: '#181E2C', highlight: '#FFB86B' },
-] as const satisfies readonly CoverPalette[];
+];
 
 /** The same in both schemes, since they are drawn on a cover. */
 export const coverColors = {

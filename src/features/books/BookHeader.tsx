@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Book } from '../../api/types';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useContentWidth } from '../../components/useSidePadding';
+import { getBookFormats } from '../../domain/bookFormat';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useSnapshot, useUnsyncedWriteLookup } from '../../sync/hooks';
+import { createStyles } from '../../theme/createStyles';
+import { maxFontScales } from '../../theme/typography';
+import { FailedWriteActions } from '../sync/FailedWriteActions';
+import { WriteStatusPill } from '../sync/WriteStatusPill';
+import { BookCover } from './BookCover';
+
+const MAX_COVER_WIDTH = 160;
+const LONG_TITLE_LENGTH = 44;
+
+export function BookHeader({ book }: { book: Book }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatList } = useFormatters();
+  const coverWidth = Math.min(MAX_COVER_WIDTH, Math.round(useContentWidth() / 3));
+  const adder = useSnapshot().tables.members.get(book.added_by_id);
+  const unsyncedWrite = useUnsyncedWriteLookup()('books', book.id);
+
+  const facts: string[] = [];
+  if (book.page_count !== null) facts.push(t('books.detail.pageCount', { count: book.page_count }));
+  if (adder) facts.push(t('books.detail.addedBy', { name: adder.display_name }));
+
+  return (
+    <>
+      <View style={styles.header}>
+        <BookCover title={book.title} width={coverWidth} />
+        <View style={styles.texts}>
+          <View style={styles.pills}>
+            {getBookFormats(book).map((format) => (
+              <Pill key={format} label={t(`books.formats.${format}`)} />
+            ))}
+            {book.is_archived && <Pill label={t('books.detail.archived')} color="text" />}
+            <WriteStatusPill write={unsyncedWrite} />
+          </View>
+          <Text
+            role="heading"
+            variant={book.title.length > LONG_TITLE_LENGTH ? 'barTitle' : 'detailTitle'}
+            maxFontSizeMultiplier={maxFontScales.title}
+          >
+            {book.title}
+          </Text>
+          {book.authors.length > 0 && (
+            <Text variant="small" color="textSecondary">
+              {formatList(book.authors)}
+            </Text>
+          )}
+          <Text variant="mono" color="textSecondary">
+            {facts.join(' · ')}
+          </Text>
+          {book.isbn !== null && (
+            <Text selectable variant="mono" color="textSecondary">
+              {t('books.detail.isbn', { isbn: book.isbn })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <FailedWriteActions write={unsyncedWrite} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
+  texts: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: spacing.xxs },
+}));

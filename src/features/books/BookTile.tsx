@@ -1,0 +1,82 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Book, ReadingState } from '../../api/types';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createStyles } from '../../theme/createStyles';
+import { formatStatus, getVisibleProgress, StatusLabel } from '../reading/StatusLabel';
+import { BookCover } from './BookCover';
+
+/** A narrower tile has room for the status but not its percentage. */
+const MIN_PERCENTAGE_WIDTH = 100;
+
+const syncMarkers = {
+  pending: { icon: CloudUpload, color: 'warning' },
+  failed: { icon: CircleAlert, color: 'error' },
+} as const;
+
+interface BookTileProps {
+  book: Book;
+  state: ReadingState | undefined;
+  syncStatus: keyof typeof syncMarkers | undefined;
+  width: number;
+  /** Shifts the tile within its grid cell, which makes the gaps between columns. */
+  offset: number;
+  onOpen: (bookId: string) => void;
+}
+
+export const BookTile = memo(function BookTile({
+  book,
+  state,
+  syncStatus,
+  width,
+  offset,
+  onOpen,
+}: BookTileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const status = state?.status ?? 'want';
+  const progress = getVisibleProgress(state);
+  const labelParts = [book.title, formatStatus(t, status, progress)];
+  if (syncStatus) labelParts.push(t(`sync.${syncStatus}`));
+  const positionStyle = { width, marginLeft: offset };
+
+  return (
+    <Touchable
+      aria-label={labelParts.join(', ')}
+      onPress={() => onOpen(book.id)}
+      style={[styles.tile, positionStyle]}
+    >
+      <View>
+        <BookCover title={book.title} width={width} progress={progress} />
+        {syncStatus && (
+          <View style={styles.marker}>
+            <Icon {...syncMarkers[syncStatus]} size="xs" />
+          </View>
+        )}
+      </View>
+      <Text variant="label" numberOfLines={1} style={styles.title}>
+        {book.title}
+      </Text>
+      <StatusLabel status={status} progress={width < MIN_PERCENTAGE_WIDTH ? undefined : progress} />
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  tile: { gap: spacing.xxs, marginBottom: spacing.lg },
+  title: { marginTop: 6 },
+  marker: {
+    position: 'absolute',
+    right: 6,
+    bottom: 10,
+    padding: 5,
+    borderRadius: radii.round,
+    backgroundColor: colors.card,
+  },
+}));

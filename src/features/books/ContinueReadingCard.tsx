@@ -1,0 +1,77 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Book } from '../../api/types';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createStyles } from '../../theme/createStyles';
+import { BookCover } from './BookCover';
+
+interface ContinueReadingCardProps {
+  book: Book;
+  progress: number;
+  onOpen: () => void;
+  onLogSession: () => void;
+}
+
+export function ContinueReadingCard({
+  book,
+  progress,
+  onOpen,
+  onLogSession,
+}: ContinueReadingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const caption = t('books.shelf.continueReading');
+  const percentage = t('reading.progress.percent', { percent: progress });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`${caption}: ${book.title}, ${percentage}`}
+        onPress={onOpen}
+        style={styles.summary}
+      >
+        <BookCover title={book.title} width={40} />
+        <View style={styles.texts}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {caption}
+          </Text>
+          <Text variant="cardTitle" numberOfLines={1}>
+            {book.title}
+          </Text>
+          <View style={styles.progressRow}>
+            <ProgressBar percent={progress} style={styles.progressBar} />
+            <Text variant="mono" color="textSecondary">
+              {percentage}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        variant="accent"
+        icon={Timer}
+        label={t('books.shelf.logSessionFor', { title: book.title })}
+        onPress={onLogSession}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    borderRadius: radii.group,
+  },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  progressBar: { flex: 1 },
+}));

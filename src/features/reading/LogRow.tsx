@@ -1,0 +1,107 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ReadingLog } from '../../api/types';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { LogEntry } from '../../domain/logEntries';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrentMemberId, useSnapshot, useUnsyncedWriteLookup } from '../../sync/hooks';
+import { createStyles } from '../../theme/createStyles';
+import { MemberAvatar } from '../family/MemberAvatar';
+import { FailedWriteActions } from '../sync/FailedWriteActions';
+import { WriteStatusPill } from '../sync/WriteStatusPill';
+
+interface LogRowProps {
+  entry: LogEntry;
+  today: string;
+  /** The rows of a list draw one rounded group between them. */
+  isFirst: boolean;
+  isLast: boolean;
+  onEdit: (log: ReadingLog) => void;
+}
+
+export function LogRow({ entry, today, isFirst, isLast, onEdit }: LogRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMinutes, formatRelativeDate } = useFormatters();
+  const findUnsyncedWrite = useUnsyncedWriteLookup();
+  const [log] = entry.logs;
+  const member = useSnapshot().tables.members.get(log.member_id);
+  const isOwn = log.member_id === useCurrentMemberId();
+  const isEditable = isOwn && log.source === 'manual';
+  const writes = entry.logs.map(({ id }) => findUnsyncedWrite('reading_logs', id));
+  const failedWrite = writes.find((queued) => queued?.status === 'failed');
+
+  const attribution = [isOwn ? t('common.you') : member?.display_name];
+  if (log.source !== 'manual') attribution.push(t(`reading.logs.sources.${log.source}`));
+  const details = [formatRelativeDate(log.date, today)];
+  if (log.progress_pct !== null) {
+    details.push(t('reading.logs.toPercent', { percent: log.progress_pct }));
+  } else if (log.pages_to !== null) {
+    details.push(t('reading.logs.toPage', { page: log.pages_to }));
+  }
+
+  const content = (
+    <>
+      <MemberAvatar memberId={log.member_id} size={30} />
+      <View style={styles.texts}>
+        <Text color="textSecondary" numberOfLines={2}>
+          <Text variant="cardTitle">{formatMinutes(entry.minutes)}</Text> {attribution.join(' · ')}
+        </Text>
+        <Text variant="mono" color="textSecondary">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      <WriteStatusPill write={failedWrite ?? writes.find(Boolean)} />
+      {isEditable && <Icon icon={ChevronRight} size="sm" color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View testID="log-row" style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {isEditable ? (
+        <Touchable
+          accessibilityHint={t('reading.logs.editHint')}
+          onPress={() => onEdit(log)}
+          style={styles.row}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.row}>
+          {content}
+        </View>
+      )}
+      <FailedWriteActions write={failedWrite} style={styles.failure} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  cell: {
+    borderWidth: sizes.border,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  first: {
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radii.group,
+    borderTopRightRadius: radii.group,
+  },
+  last: { borderBottomLeftRadius: radii.group, borderBottomRightRadius: radii.group },
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  failure: { paddingHorizontal: 14, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,111 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReadingLog } from '../api/types';
+import { Button } from '../components/Button';
+import { IconButton } from '../components/IconButton';
+import { ListScreen } from '../components/ListScreen';
+import { Text } from '../components/Text';
+import { useSheet } from '../components/useSheet';
+import { canManageBook } from '../domain/members';
+import { getReadingState } from '../domain/readingState';
+import { BookBackdrop } from '../features/books/BookBackdrop';
+import { BookDescription } from '../features/books/BookDescription';
+import { BookHeader } from '../features/books/BookHeader';
+import { BookMenu } from '../features/books/BookMenu';
+import { MissingBook } from '../features/books/MissingBook';
+import { EmptyLogs } from '../features/reading/EmptyLogs';
+import { LogEditor } from '../features/reading/LogEditor';
+import { LogRow } from '../features/reading/LogRow';
+import { LogSessionSheet } from '../features/reading/LogSessionSheet';
+import { MemberStatuses } from '../features/reading/MemberStatuses';
+import { ProgressCard } from '../features/reading/ProgressCard';
+import { StatusPicker } from '../features/reading/StatusPicker';
+import { useLogEntries } from '../features/reading/useLogEntries';
+import { SyncBanner } from '../features/sync/SyncBanner';
+import type { RootScreenProps } from '../navigation/routes';
+import { useToday } from '../state/useToday';
+import { useCurrentMember, useSnapshot, useSyncEngine } from '../sync/hooks';
+import { createStyles } from '../theme/createStyles';
+
+export function BookDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BookDetail'>): ReactElement {
+  const { bookId } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const engine = useSyncEngine();
+  const today = useToday();
+  const { tables } = useSnapshot();
+  const member = useCurrentMember();
+  const entries = useLogEntries(bookId);
+  const menu = useSheet();
+  const logSheet = useSheet();
+  const logEditor = useSheet<ReadingLog>();
+  const book = tables.books.get(bookId);
+
+  if (!book || !member) return <MissingBook />;
+  const state = getReadingState(tables, member.id, bookId);
+
+  return (
+    <>
+      <ListScreen
+        title={book.title}
+        titleMode="custom"
+        backdrop={<BookBackdrop title={book.title} />}
+        actions={
+          canManageBook(member, book) && (
+            <IconButton
+              icon={Ellipsis}
+              label={t('books.menu.open')}
+              onPress={() => menu.open(true)}
+            />
+          )
+        }
+        onBack={() => navigation.goBack()}
+        onRefresh={() => engine.syncNow()}
+        list={{
+          data: entries,
+          keyExtractor: (entry) => entry.key,
+          ListEmptyComponent: EmptyLogs,
+          renderItem: ({ item: entry, index }) => (
+            <LogRow
+              entry={entry}
+              today={today}
+              isFirst={index === 0}
+              isLast={index === entries.length - 1}
+              onEdit={logEditor.open}
+            />
+          ),
+        }}
+      >
+        <BookHeader book={book} />
+        <SyncBanner />
+        <StatusPicker state={state} />
+        <ProgressCard book={book} state={state}>
+          <Button
+            size="medium"
+            icon={Timer}
+            label={t('reading.session.title')}
+            onPress={() => logSheet.open(true)}
+          />
+        </ProgressCard>
+        <MemberStatuses bookId={bookId} />
+        {book.description !== '' && <BookDescription description={book.description} />}
+        <Text role="heading" variant="caption" color="textSecondary" style={styles.logsCaption}>
+          {t('reading.logs.title')}
+        </Text>
+      </ListScreen>
+      <BookMenu book={book} menu={menu} />
+      <LogEditor book={book} editor={logEditor} />
+      {logSheet.value && <LogSessionSheet {...logSheet.sheetProps} book={book} />}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  logsCaption: { marginTop: spacing.sm, marginBottom: -spacing.sm },
+}));

@@ -20,6 +20,7 @@ export interface DemoMember {
   typicalMinutes: number;
   /** The number of consecutive days with a log, ending with the member's latest one. */
   streakDayCount: number;
+  /** The newest first. */
   addedBooks: DemoBook[];
   readings: DemoReading[];
 }
@@ -31,9 +32,9 @@ export const demoOwner: DemoMember = {
   typicalMinutes: 35,
   streakDayCount: 12,
   addedBooks: [
+    books.piranesi,
     books.middlemarch,
     books.sweetgrass,
-    books.piranesi,
     books.klara,
     books.prideAndPrejudice,
     books.leftHand,
@@ -64,12 +65,12 @@ export const demoInvitees: DemoMember[] = [
     typicalMinutes: 40,
     streakDayCount: 3,
     addedBooks: [
+      books.hobbit,
       books.hailMary,
       books.shortHistory,
       books.endurance,
       books.dune,
       books.hiddenLife,
-      books.hobbit,
       books.earthsea,
       books.willows,
       books.tollbooth,

@@ -54,6 +54,23 @@ function getWriteTime(today: string, daysAgo: number): { date: string; changed_a
   };
 }
 
+/** Members add their books in turn, so that the shelf mixes them. Resolves with ids by title. */
+async function seedBooks(members: Map<DemoMember, ApiMember>): Promise<Map<string, string>> {
+  const additionsNewestFirst = [...members]
+    .flatMap(([{ addedBooks }, member]) =>
+      addedBooks.map((book, index) => ({ member, book, index })),
+    )
+    .sort((left, right) => left.index - right.index);
+
+  const bookIdsByTitle = new Map<string, string>();
+  for (const { member, book } of additionsNewestFirst.reverse()) {
+    const { title, author, pageCount, description } = book;
+    const fields = { title, authors: [author], page_count: pageCount, description };
+    bookIdsByTitle.set(title, await createBook(member, fields));
+  }
+  return bookIdsByTitle;
+}
+
 async function seedReadings(
   member: ApiMember,
   demoMember: DemoMember,
@@ -90,15 +107,10 @@ export async function seedDemoFamily(
     members.set(invitee, await joinFamily(account, inviteCode));
   }
 
-  const bookIdsByTitle = new Map<string, string>();
-  // The owner's books are added last, so they lead a shelf that is sorted by date added.
-  for (const [demoMember, member] of [...members].reverse()) {
+  for (const [demoMember, member] of members) {
     await setInterests(member, demoMember.interests);
-    for (const { title, author, pageCount, description } of demoMember.addedBooks) {
-      const fields = { title, authors: [author], page_count: pageCount, description };
-      bookIdsByTitle.set(title, await createBook(member, fields));
-    }
   }
+  const bookIdsByTitle = await seedBooks(members);
 
   function getBookId(title: string): string {
     const bookId = bookIdsByTitle.get(title);

@@ -40,6 +40,8 @@ INSTALLED_APPS = [
     "books",
     "reading",
     "sync",
+    "catalog",
+    "dictionary",
 ]
 
 MIDDLEWARE = [

@@ -7,6 +7,8 @@ urlpatterns = [
     path("", include("books.urls")),
     path("", include("reading.urls")),
     path("", include("sync.urls")),
+    path("", include("catalog.urls")),
+    path("", include("dictionary.urls")),
 ]
 
 handler400 = "core.error_handlers.handle_bad_request"

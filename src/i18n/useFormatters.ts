@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
-import moment, { type Moment } from 'moment';
+// The file that locales register with. Some bundlers resolve `moment` to a second copy.
+import moment, { type Moment } from 'moment/moment';
 import 'moment/locale/zh-cn';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

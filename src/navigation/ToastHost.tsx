@@ -66,7 +66,7 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors, radii, scheme }) => ({
   host: {
     position: 'absolute',
     left: sizes.gutter,
@@ -84,7 +84,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderRadius: radii.group,
     borderWidth: sizes.border,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: scheme === 'dark' ? colors.track : colors.card,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   message: { flexShrink: 1, paddingVertical: spacing.md },

@@ -39,10 +39,12 @@ export function AccountCard({ member, email }: AccountCardProps): ReactElement {
         <MemberAvatar memberId={member.id} size={56} />
         <View style={styles.identity}>
           <Text variant="barTitle">{member.display_name}</Text>
-          <Text variant="small" color="textSecondary" numberOfLines={1} style={styles.email}>
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
             {email}
           </Text>
-          <WriteStatusPill write={unsyncedWrite} />
+          <View style={styles.row}>
+            <WriteStatusPill write={unsyncedWrite} />
+          </View>
         </View>
         <IconButton
           icon={Pencil}
@@ -83,8 +85,7 @@ export function AccountCard({ member, email }: AccountCardProps): ReactElement {
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  identity: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs },
-  email: { maxWidth: '100%' },
+  identity: { flex: 1, gap: spacing.xxs },
   interests: { marginTop: spacing.xs, borderTopWidth: sizes.border, borderTopColor: colors.border },
   caption: { flex: 1 },
 }));

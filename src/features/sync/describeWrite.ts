@@ -65,7 +65,7 @@ function formatFields(
     has_paper_copy: formatField(fields.has_paper_copy, formatBoolean),
     is_archived: formatField(fields.is_archived, formatBoolean),
     description: fields.description,
-    status: formatField(fields.status, (status) => t(`sync.statuses.${status}`)),
+    status: formatField(fields.status, (status) => t(`reading.statuses.${status}`)),
     date: formatField(fields.date, formatters.formatDate),
     seconds: formatField(fields.seconds, (seconds) =>
       formatters.formatMinutes(Math.round(seconds / 60)),

@@ -30,7 +30,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     gcTime: 0,
     onError: (error) => {
       for (const [name, code] of getFieldErrors(error)) {
-        form.setError(name as FieldPath<Input>, { message: code });
+        form.setError(name as FieldPath<Input>, { message: code }, { shouldFocus: true });
       }
     },
   });

@@ -1,7 +1,7 @@
 export const family = {
   setup: {
     title: 'Your family',
-    message: 'A family shares one shelf. Only its members can see it.',
+    message: 'A family shares one private shelf.',
     modeLabel: 'Create or join',
     removed:
       'You are no longer a member of your family. Ask its owner for a new code, or start your own.',

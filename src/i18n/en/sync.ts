@@ -11,16 +11,10 @@ export const sync = {
   },
   unreadable_one: '{{count}} saved change is damaged and cannot be sent.',
   unreadable_other: '{{count}} saved changes are damaged and cannot be sent.',
-  statuses: {
-    want: 'Want',
-    reading: 'Reading',
-    paused: 'Paused',
-    finished: 'Finished',
-  },
   pending: 'Pending',
   failed: 'Failed',
   syncNow: 'Sync now',
-  message: 'These are saved on this device and are sent in order.',
+  message: 'Saved on this device, and sent in order.',
   empty: {
     title: 'No unsynced changes',
     message: 'Changes you make offline wait here until the server has them.',

@@ -4,7 +4,7 @@ import type { ChineseTranslation } from '../types';
 export const auth: ChineseTranslation<typeof english> = {
   welcome: {
     headline: '一个书架，\n全家一起读',
-    message: '共享藏书，记录阅读，见证每个人的成长。',
+    message: '共享藏书，记录阅读，见证彼此成长。',
   },
   signIn: {
     title: '欢迎回来',

@@ -4,7 +4,7 @@ import type { ChineseTranslation } from '../types';
 export const family: ChineseTranslation<typeof english> = {
   setup: {
     title: '你的家庭',
-    message: '一家人共用一个书架，只有家庭成员可以看到。',
+    message: '一家人共用一个私密书架。',
     modeLabel: '创建或加入',
     removed: '你已不在原来的家庭中。可以向管理员索取新的邀请码，或创建自己的家庭。',
     signedInAs: '当前账号：{{email}}',
@@ -46,7 +46,7 @@ export const family: ChineseTranslation<typeof english> = {
   },
   remove: {
     action: '移出家庭',
-    title: '要移除{{name}}吗？',
+    title: '要移除“{{name}}”吗？',
     message:
       '对方将无法访问书架，其阅读记录在重新加入前会被隐藏，添加的图书会保留。邀请码将同时更换。',
     confirm: '移除',

@@ -11,12 +11,6 @@ export const sync: ChineseTranslation<typeof english> = {
     failed_other: '{{count}} 项更改未能保存',
   },
   unreadable_other: '有 {{count}} 项已保存的更改已损坏，无法发送。',
-  statuses: {
-    want: '想读',
-    reading: '在读',
-    paused: '暂停',
-    finished: '读完',
-  },
   pending: '待同步',
   failed: '失败',
   syncNow: '立即同步',

@@ -42,4 +42,31 @@ for (const variant of screenshotVariants) {
     await expect(page.getByRole('alert')).toBeVisible();
     await device.saveScreenshot('family-join-invalid');
   });
+
+  test(`removed member and ended session ${variant.name}`, async ({ api, openSignedInDevice }) => {
+    const owner = await api.createFamily();
+    const member = await api.addMember(owner);
+    const device = await openSignedInDevice(member, variant);
+    const { page } = device;
+    await owner.client.DELETE('/members/{member_id}', {
+      params: { path: { member_id: member.memberId } },
+    });
+    await device.returnToForeground();
+    await expect(page.getByText(family.setup.removed)).toBeVisible();
+    await device.saveScreenshot('family-removed');
+
+    await page.route('**/api/auth/refresh', (route) =>
+      route.fulfill({
+        status: 401,
+        json: { code: 'invalid_refresh_token', message: '', fields: {} },
+      }),
+    );
+    await page.getByLabel(family.create.nameLabel).fill('Reed');
+    await page.route('**/api/family', (route) =>
+      route.fulfill({ status: 401, json: { code: 'not_authenticated', message: '', fields: {} } }),
+    );
+    await page.getByRole('button', { name: family.create.action, exact: true }).click();
+    await expect(page.getByText(auth.signIn.sessionExpired)).toBeVisible();
+    await device.saveScreenshot('sign-in-expired');
+  });
 }

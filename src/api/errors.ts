@@ -30,13 +30,13 @@ export type UnreachableReason = 'network' | 'timeout' | 'unexpected_reply';
 /** No answer from the server arrived. It may still have processed the request. */
 export class UnreachableError extends Error {
   readonly reason: UnreachableReason;
-  readonly cause: unknown;
+  readonly underlyingError: unknown;
 
-  constructor(reason: UnreachableReason, cause?: unknown) {
+  constructor(reason: UnreachableReason, underlyingError?: unknown) {
     super(`server is unreachable, reason ${reason}`);
     this.name = 'UnreachableError';
     this.reason = reason;
-    this.cause = cause;
+    this.underlyingError = underlyingError;
   }
 }
 

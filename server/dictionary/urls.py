@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dictionary import views
+
+urlpatterns = [
+    path("dictionary/lookup", views.DictionaryLookupView.as_view()),
+    path("files/<uuid:file_id>/dictionary", views.FileDictionaryView.as_view()),
+]

@@ -1,6 +1,16 @@
 import type { AppLifecycle, Connectivity, Device, SecretStorage } from '../../../src/device/types';
+import { createAudioPlayer } from './audioPlayer';
+import { openBlobStore } from './blobStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createFileStore } from './fileStore';
+import { IframeWebView } from './IframeWebView';
 import { openIndexedDbStorage } from './indexedDbStorage';
+import { links } from './links';
+import { permissions } from './permissions';
+import { createDocumentPicker, createPhotoPicker } from './pickers';
+import { createRecorder } from './recorder';
+import { createSharing } from './sharing';
+import { TypedBarcodeScanner } from './TypedBarcodeScanner';
 
 const connectivity: Connectivity = {
   subscribe(listener) {
@@ -33,6 +43,7 @@ async function openSecretStorage(): Promise<SecretStorage> {
 }
 
 export async function createBrowserDevice(): Promise<Device> {
+  const blobs = await openBlobStore();
   return {
     storage: await openIndexedDbStorage('storage'),
     secrets: await openSecretStorage(),
@@ -40,10 +51,25 @@ export async function createBrowserDevice(): Promise<Device> {
     lifecycle,
     clock: { getNow: () => new Date() },
     clipboard: { setText: (text) => void navigator.clipboard.writeText(text) },
+    files: createFileStore(blobs),
+    documentPicker: createDocumentPicker(blobs),
+    photoPicker: createPhotoPicker(blobs),
+    permissions,
+    sharing: createSharing(blobs),
+    links,
+    // The preview lets the screen sleep, and exposes the request to tests.
+    keepAwake: {
+      setEnabled: (isEnabled) => document.body.toggleAttribute('data-keep-awake', isEnabled),
+    },
+    audioPlayer: createAudioPlayer(blobs),
+    recorder: createRecorder(blobs),
+    BarcodeScanner: TypedBarcodeScanner,
+    WebView: IframeWebView,
     DatePicker: BrowserDatePicker,
     fetch: (request) => window.fetch(request),
     createUuid: () => crypto.randomUUID(),
     getLanguageTags: () => [...navigator.languages],
+    getDeviceName: () => 'Browser preview',
     hideSplashScreen: () => document.getElementById('splash-screen')?.remove(),
   };
 }

@@ -33,6 +33,7 @@ export function getCoverDesign<Palette>(
   const hash = hashText(title.trim().toLowerCase());
   return {
     palette: palettes[hash % palettes.length] ?? palettes[0],
-    motif: COVER_MOTIFS[(hash >>> 16) % COVER_MOTIFS.length] ?? COVER_MOTIFS[0],
+    motif:
+      COVER_MOTIFS[Math.floor(hash / palettes.length) % COVER_MOTIFS.length] ?? COVER_MOTIFS[0],
   };
 }

@@ -24,18 +24,24 @@ export function createLogFormSchema(
   pageCount: number | null,
   today: string,
 ): z.ZodType<LogFormOutput, LogFormInput> {
-  const positionSchemas = { page: createPageSchema(pageCount), percent: percentageSchema };
+  const integerText = z.string().transform(parseIntegerText);
+  const sharedFields = {
+    date: createPastDateSchema(today),
+    minutes: integerText.pipe(minutesSchema),
+  };
   return z
-    .object({
-      date: createPastDateSchema(today),
-      minutes: z.string().transform(parseIntegerText).pipe(minutesSchema),
-      unit: z.enum(['page', 'percent']),
-      position: z.string().transform(parseIntegerText),
-    })
-    .superRefine(({ unit, position }, context) => {
-      const [issue] = positionSchemas[unit].nullable().safeParse(position).error?.issues ?? [];
-      if (issue) context.addIssue({ code: 'custom', path: ['position'], message: issue.message });
-    })
+    .discriminatedUnion('unit', [
+      z.object({
+        ...sharedFields,
+        unit: z.literal('page'),
+        position: integerText.pipe(createPageSchema(pageCount).nullable()),
+      }),
+      z.object({
+        ...sharedFields,
+        unit: z.literal('percent'),
+        position: integerText.pipe(percentageSchema.nullable()),
+      }),
+    ])
     .transform(({ date, minutes, unit, position }) => ({
       date,
       seconds: minutes * 60,

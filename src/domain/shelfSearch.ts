@@ -73,15 +73,16 @@ export function searchBooks(books: readonly Book[], query: string): readonly Boo
   if (words.length === 0) return books;
 
   const texts = getSearchTexts(books);
-  let matches = books;
-  for (const word of words) {
-    const isIsbnFragment = ISBN_FRAGMENT_PATTERN.test(word);
-    const isWholeList = matches === books;
-    matches = matches.filter(
-      (book, index) =>
-        (isWholeList ? texts[index] : searchTextByBook.get(book))?.includes(word) ||
-        (isIsbnFragment && book.isbn?.includes(word)),
-    );
-  }
-  return matches;
+  const isbnWords = words.map((word) => ISBN_FRAGMENT_PATTERN.test(word));
+  // An indexed loop: without a JIT compiler, an iterator or a callback per word is much slower.
+  return books.filter((book, bookIndex) => {
+    const text = texts[bookIndex] ?? '';
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      const word = words[wordIndex] ?? '';
+      if (!text.includes(word) && !(isbnWords[wordIndex] && book.isbn?.includes(word))) {
+        return false;
+      }
+    }
+    return true;
+  });
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,13 +13,23 @@ import { BookCover } from './BookCover';
 
 // These components watch the typed text, so that a keystroke does not render the whole form.
 
+const PREVIEW_DEBOUNCE_MS = 350;
+
 interface PreviewProps {
   control: Control<BookFormInput, unknown, BookFormOutput>;
 }
 
 export function CoverPreview({ control }: PreviewProps): ReactElement {
   const styles = useStyles();
-  const title = useWatch({ control, name: 'title' });
+  const typedTitle = useWatch({ control, name: 'title' });
+  const [title, setTitle] = useState(typedTitle);
+
+  // Every letter gives another design, so an immediate preview would flash during typing.
+  useEffect(() => {
+    const timer = setTimeout(() => setTitle(typedTitle), PREVIEW_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [typedTitle]);
+
   return (
     <View style={styles.cover}>
       <BookCover title={title.trim()} width={84} />

@@ -5,7 +5,7 @@ import { createStyles } from '../../theme/createStyles';
 import { BookCover } from './BookCover';
 
 /** These titles are not shown. They select three contrasting designs. */
-const TITLES = { left: 'left', center: 'center', right: 'right' };
+const TITLES = { left: 'legend', center: 'dream', right: 'voyage' };
 
 /** The illustration of the empty shelf. */
 export function CoverFan(): ReactElement {

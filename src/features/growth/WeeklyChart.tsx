@@ -16,11 +16,7 @@ function WeekChange({ minutes }: { minutes: number }): ReactElement {
   const direction = minutes > 0 ? 'increase' : 'decrease';
   const change = t(`growth.chart.${direction}`, { minutes: Math.abs(minutes) });
   return (
-    <Text
-      variant="mono"
-      color={minutes > 0 ? 'success' : 'textSecondary'}
-      aria-label={t('growth.chart.changeLabel', { change })}
-    >
+    <Text variant="mono" color={minutes > 0 ? 'success' : 'textSecondary'}>
       {change}
     </Text>
   );
@@ -88,8 +84,8 @@ export function WeeklyChart({ weeks }: { weeks: WeekTotal[] }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1 },
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   column: { flex: 1, minWidth: 0, gap: spacing.xs },
   label: {

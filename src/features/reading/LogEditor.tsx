@@ -1,15 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Book, ReadingLog } from '../../api/types';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { SheetControlProps } from '../../components/Sheet';
 import { useSheet, type SheetController } from '../../components/useSheet';
 import { useFormatters } from '../../i18n/useFormatters';
-import { showToast } from '../../state/toastStore';
 import { removeLog } from '../../sync/actions/readingActions';
 import { useWriteContext } from '../../sync/hooks';
+import { ConfirmActionSheet } from '../sync/ConfirmActionSheet';
 import { LogSessionSheet } from './LogSessionSheet';
 
 function DeleteLogSheet({
@@ -19,16 +17,9 @@ function DeleteLogSheet({
   const { t } = useTranslation();
   const { formatDate, formatMinutes } = useFormatters();
   const context = useWriteContext();
-  const deletion = useMutation({
-    mutationFn: () => removeLog(context, log),
-    onSuccess: () => {
-      sheetProps.onClose();
-      showToast({ message: t('reading.deleteLog.done') });
-    },
-  });
 
   return (
-    <ConfirmSheet
+    <ConfirmActionSheet
       {...sheetProps}
       isDestructive
       title={t('reading.deleteLog.title')}
@@ -37,9 +28,8 @@ function DeleteLogSheet({
         date: formatDate(log.date),
       })}
       confirmLabel={t('common.delete')}
-      isBusy={deletion.isPending || deletion.isSuccess}
-      error={deletion.isError ? t('reading.saveFailed') : undefined}
-      onConfirm={() => deletion.mutate()}
+      successMessage={t('reading.deleteLog.done')}
+      action={() => removeLog(context, log)}
     />
   );
 }

@@ -50,7 +50,8 @@ export function LogRow({ entry, today, isFirst, isLast, onEdit }: LogRowProps): 
       <MemberAvatar memberId={log.member_id} size={30} />
       <View style={styles.texts}>
         <Text color="textSecondary" numberOfLines={2}>
-          <Text variant="cardTitle">{formatMinutes(entry.minutes)}</Text> {attribution.join(' · ')}
+          <Text variant="cardTitle">{formatMinutes(entry.minutes)}</Text>
+          {` · ${attribution.join(' · ')}`}
         </Text>
         <Text variant="mono" color="textSecondary">
           {details.join(' · ')}

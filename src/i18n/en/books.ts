@@ -44,7 +44,7 @@ export const books = {
     show_one: 'Show {{count}} book',
     show_other: 'Show {{count}} books',
   },
-  sorts: { added: 'Recently added', activity: 'Recently read', title: 'Title', author: 'Author' },
+  sorts: { added: 'Newest', activity: 'Last read', title: 'Title', author: 'Author' },
   formats: { paper: 'Paper', epub: 'EPUB', audio: 'Audio' },
   form: {
     addTitle: 'Add book',

@@ -17,9 +17,8 @@ export const growth = {
   chart: {
     title: 'Minutes per week',
     now: 'Now',
-    increase: '+{{minutes}} min',
-    decrease: '−{{minutes}} min',
-    changeLabel: '{{change}} compared with last week',
+    increase: '+{{minutes}} min vs last week',
+    decrease: '−{{minutes}} min vs last week',
     week_one: 'Week of {{date}}: {{count}} minute',
     week_other: 'Week of {{date}}: {{count}} minutes',
   },

@@ -17,9 +17,8 @@ export const growth: ChineseTranslation<typeof english> = {
   chart: {
     title: '每周阅读分钟数',
     now: '本周',
-    increase: '+{{minutes}} 分钟',
-    decrease: '−{{minutes}} 分钟',
-    changeLabel: '与上周相比 {{change}}',
+    increase: '比上周 +{{minutes}} 分钟',
+    decrease: '比上周 −{{minutes}} 分钟',
     week_other: '{{date}}起的一周：{{count}} 分钟',
   },
   family: { title: '我们一家', period: '本周' },

@@ -271,6 +271,103 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /catalog/isbn/{isbn}:
+    get:
+      operationId: get_catalog_entry_by_isbn
+      parameters:
+      - in: path
+        name: isbn
+        schema:
+          type: string
+        required: true
+      tags:
+      - catalog
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /catalog/search:
+    get:
+      operationId: search_catalog
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          maxLength: 300
+        required: true
+      tags:
+      - catalog
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogSearchResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /dictionary/lookup:
+    post:
+      operationId: look_up_forms
+      tags:
+      - dictionary
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DictionaryLookupRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DictionaryLookup'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /family:
     post:
       operationId: create_family
@@ -416,6 +513,41 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /files/{file_id}/dictionary:
+    get:
+      operationId: get_file_dictionary
+      description: The entries for the words of one EPUB, in the format of `docs/dictionary.md`.
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           content:
             application/json:
@@ -804,6 +936,144 @@ components:
           type: boolean
       required:
       - member_id
+    CatalogEntry:
+      type: object
+      properties:
+        id:
+          type: integer
+        title:
+          type: string
+        authors:
+          type: array
+          items:
+            type: string
+        isbn:
+          type: string
+          nullable: true
+        page_count:
+          type: integer
+          nullable: true
+        published_year:
+          type: integer
+          nullable: true
+      required:
+      - authors
+      - id
+      - isbn
+      - page_count
+      - published_year
+      - title
+    CatalogSearchResult:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogEntry'
+      required:
+      - entries
+    DictionaryEntry:
+      type: object
+      properties:
+        headword:
+          type: string
+        lang:
+          $ref: '#/components/schemas/DictionaryLanguage'
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/DictionaryReading'
+          description: Empty for an English entry
+        senses:
+          type: array
+          items:
+            $ref: '#/components/schemas/DictionarySense'
+          description: Empty for a Chinese entry
+        definition:
+          type: string
+          description: A short summary
+      required:
+      - definition
+      - headword
+      - lang
+      - readings
+      - senses
+    DictionaryLanguage:
+      type: string
+      enum:
+      - zh
+      - en
+    DictionaryLookup:
+      type: object
+      properties:
+        entries:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/DictionaryEntry'
+          description: The entries of each form, best first. A form without entries
+            is omitted
+      required:
+      - entries
+    DictionaryLookupRequest:
+      type: object
+      properties:
+        forms:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 32
+      required:
+      - forms
+    DictionaryReading:
+      type: object
+      properties:
+        pinyin:
+          type: string
+          description: Syllables with tone marks, separated by spaces
+        tone:
+          type: integer
+          maximum: 5
+          minimum: 1
+          description: Of the first syllable
+        syllables:
+          type: array
+          items:
+            $ref: '#/components/schemas/DictionarySyllable'
+        definitions:
+          type: array
+          items:
+            type: string
+      required:
+      - definitions
+      - pinyin
+      - syllables
+      - tone
+    DictionarySense:
+      type: object
+      properties:
+        part_of_speech:
+          $ref: '#/components/schemas/PartOfSpeech'
+        definition:
+          type: string
+      required:
+      - definition
+      - part_of_speech
+    DictionarySyllable:
+      type: object
+      properties:
+        pinyin:
+          type: string
+        tone:
+          type: integer
+          maximum: 5
+          minimum: 1
+          description: 5 is the neutral tone
+      required:
+      - pinyin
+      - tone
     Error:
       type: object
       properties:
@@ -1029,6 +1299,19 @@ components:
           format: uuid
       required:
       - member_id
+    PartOfSpeech:
+      type: string
+      enum:
+      - noun
+      - verb
+      - adjective
+      - adverb
+      - pronoun
+      - determiner
+      - preposition
+      - conjunction
+      - interjection
+      - contraction
     ReadingLog:
       type: object
       properties:

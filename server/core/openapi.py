@@ -25,8 +25,13 @@ error_serializer = inline_serializer(
 )
 
 
-def describe_responses(status: int, serializer_class: Any = None) -> dict[int | str, Any]:
-    """Return the `responses` of `extend_schema`: one success response and the errors."""
+def describe_responses(
+    status: int | tuple[int, str], serializer_class: Any = None
+) -> dict[Any, Any]:
+    """Return the `responses` of `extend_schema`: one success response and the errors.
+
+    For a body that is not JSON, `status` is a tuple of the status and the media type.
+    """
     return {
         status: serializer_class,
         "4XX": OpenApiResponse(error_serializer, description="The request was refused"),

@@ -33,7 +33,7 @@ class DictionaryLookupView(APIView):
 class FileDictionaryView(APIView):
     @extend_schema(
         operation_id="get_file_dictionary",
-        responses={**describe_responses(200), (200, BINARY_MEDIA_TYPE): OpenApiTypes.BINARY},
+        responses=describe_responses((200, BINARY_MEDIA_TYPE), OpenApiTypes.BINARY),
     )
     def get(self, request: Request, file_id: UUID) -> HttpResponse:
         """The entries for the words of one EPUB, in the format of `docs/dictionary.md`."""

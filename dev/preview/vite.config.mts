@@ -14,7 +14,7 @@ const extensions = [
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  cacheDir: '../../node_modules/.vite',
+  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY ?? '../../node_modules/.vite',
   clearScreen: false,
   plugins: [createWorkletsPlugin(), react()],
   define: {

@@ -12,7 +12,8 @@ function createViteCommand(args: string[], environment?: Record<string, string>)
   return {
     executable: path.join(projectDirectory, 'node_modules/.bin/vite'),
     args: [...args, '--config', 'dev/preview/vite.config.mts', '--outDir', buildDirectory],
-    environment,
+    // Vite runs one command of each kind per cache directory, so each run has its own.
+    environment: { ...environment, PREVIEW_CACHE_DIRECTORY: path.join(runDirectory, 'vite-cache') },
   };
 }
 

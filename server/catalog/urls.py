@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from catalog import views
+
+urlpatterns = [
+    path("catalog/search", views.CatalogSearchView.as_view()),
+    path("catalog/isbn/<str:isbn>", views.CatalogISBNView.as_view()),
+]

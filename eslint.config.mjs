@@ -3,19 +3,22 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const SERVICE_LAYERS = ['sync', 'state', 'components', 'i18n', 'theme'];
+const SERVICE_LAYERS = ['transfers', 'playback', 'sync', 'state', 'components', 'i18n', 'theme'];
 
-/** What each directory of `src` may import from the others, besides `device/types`. */
+/** What each directory of `src` may import from the others, besides the interfaces in `device`. */
 const ALLOWED_IMPORTS = {
-  navigation: ['screens', 'features', ...SERVICE_LAYERS, 'api', 'domain'],
-  screens: ['navigation/routes', 'features', ...SERVICE_LAYERS, 'api', 'domain'],
-  features: ['navigation/routes', ...SERVICE_LAYERS, 'api', 'domain'],
+  navigation: ['screens', 'features', ...SERVICE_LAYERS, 'api', 'epub', 'domain'],
+  screens: ['navigation/routes', 'features', ...SERVICE_LAYERS, 'api', 'epub', 'domain'],
+  features: ['navigation/routes', ...SERVICE_LAYERS, 'api', 'epub', 'domain'],
+  playback: ['transfers', 'sync', 'state', 'api', 'domain'],
+  transfers: ['sync', 'state', 'api', 'epub', 'domain'],
   sync: ['state', 'api', 'domain'],
   state: ['api', 'domain'],
   components: ['i18n', 'theme', 'api', 'domain'],
   i18n: ['api', 'domain'],
   theme: ['api', 'domain'],
   api: ['domain'],
+  epub: ['domain'],
   domain: ['api/types'],
   device: [],
 };
@@ -36,10 +39,20 @@ const NATIVE_PACKAGE_IMPORTS = {
     '@react-native-clipboard/clipboard',
     '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
+    '@react-native-documents/picker',
+    '@sayem314/react-native-keep-awake',
+    'react-native-blob-util',
     'react-native-bootsplash',
     'react-native-get-random-values',
+    'react-native-image-picker',
     'react-native-keychain',
     'react-native-localize',
+    'react-native-nitro-*',
+    'react-native-permissions',
+    'react-native-share',
+    'react-native-track-player',
+    'react-native-vision-camera*',
+    'react-native-webview',
   ],
   message: 'Only src/device/native imports this package. Use the Device passed to App.',
 };
@@ -101,7 +114,7 @@ function restrictImports(patterns) {
 }
 
 function createLayerRestriction(layer) {
-  const allowedPaths = [layer, 'device/types', ...ALLOWED_IMPORTS[layer]];
+  const allowedPaths = [layer, 'device', ...ALLOWED_IMPORTS[layer]];
   const allPaths = ['App', ...Object.keys(ALLOWED_IMPORTS)];
   return {
     regex: `^(\\.\\./)+(?!(${allowedPaths.join('|')})(/|$))(${allPaths.join('|')})(/|$)`,
@@ -147,7 +160,7 @@ export default defineConfig(
     extends: [tseslint.configs.recommended, reactHooks.configs.flat.recommended],
   },
   {
-    files: ['{bench,dev,scripts,src}/**/*.{ts,mts,tsx}'],
+    files: ['{bench,dev,scripts,src,webview}/**/*.{ts,mts,tsx}'],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: {
@@ -164,6 +177,10 @@ export default defineConfig(
       // Interfaces declare callbacks in method syntax, which this rule mistakes for users of `this`.
       '@typescript-eslint/unbound-method': 'off',
     },
+  },
+  {
+    files: ['webview/**/*.ts'],
+    languageOptions: { parserOptions: { project: ['webview/tsconfig.json'] } },
   },
   {
     files: ['**/*.{ts,mts,tsx}'],
@@ -197,7 +214,7 @@ export default defineConfig(
     rules: restrictImports([TOOLING_IMPORTS, createLayerRestriction('device')]),
   },
   {
-    files: ['{bench,dev,scripts}/**/*.{ts,mts,tsx}'],
+    files: ['{bench,dev,scripts,webview}/**/*.{ts,mts,tsx}'],
     rules: restrictImports([NATIVE_ADAPTER_IMPORTS, NATIVE_PACKAGE_IMPORTS]),
   },
 );

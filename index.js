@@ -2,10 +2,13 @@
 import './src/device/native/polyfills';
 
 import { AppRegistry } from 'react-native';
+import TrackPlayer from 'react-native-track-player';
 
 import { name, serverUrl } from './app.json';
 import { App } from './src/App';
 import { createNativeDevice } from './src/device/native/createNativeDevice';
+import { excludeFilesFromBackup } from './src/device/native/fileSystem';
+import { runPlaybackService } from './src/device/native/playbackService';
 
 const device = createNativeDevice();
 const config = {
@@ -18,3 +21,5 @@ function Root() {
 }
 
 AppRegistry.registerComponent(name, () => Root);
+TrackPlayer.registerPlaybackService(() => runPlaybackService);
+void excludeFilesFromBackup();

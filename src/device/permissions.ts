@@ -1,6 +1,6 @@
 export type PermissionName = 'camera' | 'microphone';
 
-/** `unavailable`: the hardware is missing or restricted, so Settings cannot help. */
+/** `unavailable`: the system lacks the feature. A missing camera can still be `granted`. */
 export type PermissionStatus = 'granted' | 'denied' | 'unavailable';
 
 export interface Permissions {

@@ -10,6 +10,16 @@ jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('react-native-bootsplash', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-localize', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+jest.mock('react-native-blob-util', () => ({}));
+jest.mock('react-native-image-picker', () => ({}));
+jest.mock('react-native-nitro-sound', () => ({}));
+jest.mock('react-native-permissions', () => ({}));
+jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('react-native-webview', () => ({}));
+jest.mock('react-native-track-player', () => ({ State: {} }));
 
 afterEach(() => jest.restoreAllMocks());
 

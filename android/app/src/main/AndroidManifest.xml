@@ -3,11 +3,24 @@
 
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+  <uses-permission android:name="android.permission.CAMERA" />
+  <uses-permission android:name="android.permission.RECORD_AUDIO" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
+  <uses-permission android:name="android.permission.WAKE_LOCK" />
 
-  <!-- netinfo and keychain declare these for features that the app does not use. -->
+  <!-- Without these, the permissions above hide the app from devices that lack the hardware. -->
+  <uses-feature android:name="android.hardware.camera" android:required="false" />
+  <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
+  <uses-feature android:name="android.hardware.microphone" android:required="false" />
+
+  <!-- netinfo, keychain and blob-util declare these for features that the app does not use. -->
   <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+  <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
+  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+  <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
 
   <!-- The React Native Gradle plugin sets usesCleartextTraffic to false in release builds. -->
   <application
@@ -32,6 +45,18 @@
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="hearthleaf" />
+      </intent-filter>
     </activity>
+
+    <!-- Merged with track-player's declaration, which adds the media button filter. -->
+    <service
+      android:name="com.doublesymmetry.trackplayer.service.MusicService"
+      android:exported="true"
+      android:foregroundServiceType="mediaPlayback" />
   </application>
 </manifest>

@@ -40,5 +40,5 @@ export function BookDescription({ description }: { description: string }): React
 const useStyles = createStyles(({ spacing }) => ({
   section: { marginTop: spacing.sm },
   caption: { marginBottom: spacing.sm },
-  toggle: { alignSelf: 'flex-start', marginBottom: -spacing.md },
+  toggle: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -spacing.md },
 }));

@@ -29,6 +29,7 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
   const facts: string[] = [];
   if (book.page_count !== null) facts.push(t('books.detail.pageCount', { count: book.page_count }));
   if (adder) facts.push(t('books.detail.addedBy', { name: adder.display_name }));
+  if (book.isbn !== null) facts.push(t('books.detail.isbn', { isbn: book.isbn }));
 
   return (
     <>
@@ -54,14 +55,13 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
               {formatList(book.authors)}
             </Text>
           )}
-          <Text variant="mono" color="textSecondary">
-            {facts.join(' · ')}
-          </Text>
-          {book.isbn !== null && (
-            <Text selectable variant="mono" color="textSecondary">
-              {t('books.detail.isbn', { isbn: book.isbn })}
-            </Text>
-          )}
+          <View style={styles.facts}>
+            {facts.map((fact) => (
+              <Text key={fact} selectable variant="mono" color="textSecondary" style={styles.fact}>
+                {fact}
+              </Text>
+            ))}
+          </View>
         </View>
       </View>
       <FailedWriteActions write={unsyncedWrite} />
@@ -72,5 +72,7 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
   texts: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xxs },
+  fact: { flexShrink: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: spacing.xxs },
 }));

@@ -41,6 +41,7 @@ export interface Shelf {
   currentBook: Book | undefined;
 }
 
+const NO_STATES: StatesByBook = new Map();
 const CLEARED_CRITERIA = { query: '', status: 'all', filter: DEFAULT_SHELF_FILTER } as const;
 
 /** Each step is memoized on its own inputs, so a keystroke neither sorts nor filters again. */
@@ -53,9 +54,11 @@ export function useShelf(): Shelf {
   const query = useDeferredValue(criteria.query);
 
   const states = useMemo(() => indexMemberStates(stateTable, memberId), [stateTable, memberId]);
+  // Only one sort reads the states, so a new log does not collate every title again.
+  const sortStates = sort === 'activity' ? states : NO_STATES;
   const sortedBooks = useMemo(
-    () => sortBooks([...bookTable.values()], sort, states, locale),
-    [bookTable, sort, states, locale],
+    () => sortBooks([...bookTable.values()], sort, sortStates, locale),
+    [bookTable, sort, sortStates, locale],
   );
   const filteredBooks = useMemo(() => filterBooks(sortedBooks, filter), [sortedBooks, filter]);
   const booksByStatus = useMemo(() => {

@@ -6,9 +6,13 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import type { Streak } from '../../domain/growth';
+import { colorsByScheme } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { maxFontScales } from '../../theme/typography';
+
+/** The light scheme's amber is darkened for text, and looks brown as a filled shape. */
+const FLAME_COLOR = colorsByScheme.dark.warning;
 
 interface StatTileProps {
   label: string;
@@ -53,8 +57,8 @@ export function StatTiles({ streak, weekMinutes, finishedCount }: StatTilesProps
     <View style={styles.flame}>
       <Flame
         size={iconSizes.lg}
-        color={colors.warning}
-        fill={streak.needsLogToday ? colors.transparent : colors.warning}
+        color={streak.needsLogToday ? colors.warning : FLAME_COLOR}
+        fill={streak.needsLogToday ? colors.transparent : FLAME_COLOR}
       />
     </View>
   );

@@ -72,7 +72,7 @@ export const books = {
   detail: {
     pageCount_one: '{{count}} page',
     pageCount_other: '{{count}} pages',
-    addedBy: 'added by {{name}}',
+    addedBy: 'Added by {{name}}',
     isbn: 'ISBN {{isbn}}',
     archived: 'Archived',
     about: 'About',
@@ -96,7 +96,7 @@ export const books = {
   delete: {
     action: 'Delete book',
     title: 'Delete “{{title}}”?',
-    message: 'The book and everyone’s progress in it are deleted for good.',
+    message: 'The book and everyone’s progress and logs are deleted for good.',
     logsCaption: 'Also deleted',
     logCount_one: '{{count}} log',
     logCount_other: '{{count}} logs',

@@ -14,7 +14,7 @@ export const books: ChineseTranslation<typeof english> = {
     continueReading: '继续阅读',
     logSessionFor: '记录《{{title}}》的阅读',
   },
-  empty: { title: '还没有书', message: '添加你正在读的那本书，全家人都能在这里看到。' },
+  empty: { title: '还没有书', message: '添加你正在读的书，全家都能看到。' },
   noMatch: {
     title: '没有符合条件的书',
     message: '检查一下关键词，或减少筛选条件。',
@@ -88,7 +88,7 @@ export const books: ChineseTranslation<typeof english> = {
   delete: {
     action: '删除图书',
     title: '要删除《{{title}}》吗？',
-    message: '这本书和每个人的阅读进度都将被永久删除。',
+    message: '这本书和每个人的进度、记录都将被永久删除。',
     logsCaption: '同时删除',
     logCount_other: '{{count}} 条记录',
     archiveInstead: '改为归档',

@@ -31,6 +31,10 @@ for (const variant of screenshotVariants) {
     const { page } = device;
     await expect(getVisibleText(page, books.shelf.continueReading)).toBeVisible();
     await device.saveScreenshot('shelf');
+    await page.mouse.move(100, 500);
+    await page.mouse.wheel(0, 5000);
+    await device.saveScreenshot('shelf-scrolled');
+    await page.mouse.wheel(0, -5000);
 
     await getButton(page, books.filter.title).click();
     await selectOption(page, books.sorts.activity);
@@ -43,6 +47,10 @@ for (const variant of screenshotVariants) {
     await page.getByRole('searchbox').fill('hobbit');
     await openTile(page, 'The Hobbit');
     await device.saveScreenshot('book');
+    await page.mouse.move(100, 500);
+    await page.mouse.wheel(0, 5000);
+    await device.saveScreenshot('book-logs');
+    await page.mouse.wheel(0, -5000);
 
     await getButton(page, reading.session.title).click();
     await device.saveScreenshot('log-session');

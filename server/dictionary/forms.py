@@ -38,10 +38,11 @@ def remove_accents(form: str) -> str:
 
 
 def find_english_forms(text: str) -> set[str]:
-    """Each word and its hyphenated parts, with and without an ending such as `'s`."""
-    words = {word.lower() for word in LATIN_WORD.findall(text)}
-    parts = {part for word in words for part in (word, *word.split("-"))}
-    return parts | {part.rsplit("'", 1)[0] for part in parts}
+    """Each word, open, closed and in parts if hyphenated, with and without an ending like `'s`."""
+    forms = set()
+    for word in {word.lower() for word in LATIN_WORD.findall(text)}:
+        forms.update((word, word.replace("-", ""), word.replace("-", " "), *word.split("-")))
+    return forms | {form.rsplit("'", 1)[0] for form in forms}
 
 
 def find_chinese_forms(text: str, known_forms: Iterable[str]) -> set[str]:

@@ -43,11 +43,14 @@ def load_irregular_forms() -> dict[str, dict[str, list[str]]]:
     return lemmas
 
 
+def is_irregular(form: str, part_of_speech: str) -> bool:
+    return form in load_irregular_forms()[part_of_speech]
+
+
 def list_possible_lemmas(form: str, part_of_speech: str) -> list[str]:
-    """Most likely first. The caller checks which of them exist."""
-    irregular_lemmas = load_irregular_forms()[part_of_speech].get(form)
-    if irregular_lemmas:
-        return irregular_lemmas
+    """All lemmas of an irregular form are right; of a regular form's, the first that exists."""
+    if is_irregular(form, part_of_speech):
+        return load_irregular_forms()[part_of_speech][form]
     if form.endswith("ss"):
         return []
     lemmas = [

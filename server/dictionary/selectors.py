@@ -18,7 +18,7 @@ from dictionary.forms import (
     normalize_text,
     remove_accents,
 )
-from dictionary.inflections import SUFFIX_RULES, list_possible_lemmas
+from dictionary.inflections import SUFFIX_RULES, is_irregular, list_possible_lemmas
 from dictionary.models import DictionaryEntry, DictionaryLanguage
 
 # A form's own entry ranks first unless a lemma is this many times as frequent:
@@ -90,6 +90,8 @@ def _list_english_entries(form: str, rows: Mapping[str, Row]) -> list[Entry]:
             ]
             if senses and lemma != form:
                 senses_by_lemma[lemma] += senses
+                if not is_irregular(form, part_of_speech):
+                    break
 
     def calculate_score(lemma: str) -> int:
         frequency = 1 + sum(sense.frequency for sense in senses_by_lemma[lemma])

@@ -1,16 +1,19 @@
 import type { AppLifecycle, Connectivity, Device, SecretStorage } from '../../../src/device/types';
-import { createAudioPlayer } from './audioPlayer';
-import { openBlobStore } from './blobStore';
+import { createBrowserAudioPlayer } from './browserAudioPlayer';
+import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { createFileStore } from './fileStore';
-import { IframeWebView } from './IframeWebView';
+import { browserFiles } from './browserFiles';
+import { browserDocumentPicker, browserPhotoPicker } from './browserPickers';
+import { createBrowserRecorder } from './browserRecorder';
+import {
+  browserKeepAwake,
+  browserLinks,
+  browserPermissions,
+  browserSharing,
+} from './browserSystem';
+import { BrowserWebView } from './BrowserWebView';
 import { openIndexedDbStorage } from './indexedDbStorage';
-import { links } from './links';
-import { permissions } from './permissions';
-import { createDocumentPicker, createPhotoPicker } from './pickers';
-import { createRecorder } from './recorder';
-import { createSharing } from './sharing';
-import { TypedBarcodeScanner } from './TypedBarcodeScanner';
+import { previewControls } from './previewControls';
 
 const connectivity: Connectivity = {
   subscribe(listener) {
@@ -43,7 +46,7 @@ async function openSecretStorage(): Promise<SecretStorage> {
 }
 
 export async function createBrowserDevice(): Promise<Device> {
-  const blobs = await openBlobStore();
+  window.previewControls = previewControls;
   return {
     storage: await openIndexedDbStorage('storage'),
     secrets: await openSecretStorage(),
@@ -51,20 +54,17 @@ export async function createBrowserDevice(): Promise<Device> {
     lifecycle,
     clock: { getNow: () => new Date() },
     clipboard: { setText: (text) => void navigator.clipboard.writeText(text) },
-    files: createFileStore(blobs),
-    documentPicker: createDocumentPicker(blobs),
-    photoPicker: createPhotoPicker(blobs),
-    permissions,
-    sharing: createSharing(blobs),
-    links,
-    // The preview lets the screen sleep, and exposes the request to tests.
-    keepAwake: {
-      setEnabled: (isEnabled) => document.body.toggleAttribute('data-keep-awake', isEnabled),
-    },
-    audioPlayer: createAudioPlayer(blobs),
-    recorder: createRecorder(blobs),
-    BarcodeScanner: TypedBarcodeScanner,
-    WebView: IframeWebView,
+    files: browserFiles,
+    documentPicker: browserDocumentPicker,
+    photoPicker: browserPhotoPicker,
+    permissions: browserPermissions,
+    sharing: browserSharing,
+    links: browserLinks,
+    keepAwake: browserKeepAwake,
+    audioPlayer: createBrowserAudioPlayer(),
+    recorder: createBrowserRecorder(),
+    BarcodeScanner: BrowserBarcodeScanner,
+    WebView: BrowserWebView,
     DatePicker: BrowserDatePicker,
     fetch: (request) => window.fetch(request),
     createUuid: () => crypto.randomUUID(),

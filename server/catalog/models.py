@@ -5,9 +5,11 @@ from django.db.models import Q
 
 from books.models import MAX_AUTHOR_LENGTH, MAX_PAGE_COUNT, MAX_TITLE_LENGTH
 
+MIN_POPULAR_EDITION_COUNT = 5
+
 # The subsets that a search reads in turn. Each has its own partial index.
 IS_STARTER_WORK = Q(is_starter=True, edition_count__gte=1)
-IS_POPULAR_WORK = Q(edition_count__gte=5)
+IS_POPULAR_WORK = Q(edition_count__gte=MIN_POPULAR_EDITION_COUNT)
 IS_WORK = Q(edition_count__gte=1)
 
 

@@ -9,7 +9,13 @@ from catalog.matching import (
     build_typo_groups,
     build_whole_word_groups,
 )
-from catalog.models import IS_POPULAR_WORK, IS_STARTER_WORK, IS_WORK, CatalogEntry
+from catalog.models import (
+    IS_POPULAR_WORK,
+    IS_STARTER_WORK,
+    IS_WORK,
+    MIN_POPULAR_EDITION_COUNT,
+    CatalogEntry,
+)
 from catalog.text import build_title_key, split_words
 
 MAX_RESULT_COUNT = 20
@@ -53,7 +59,9 @@ def search_entries(*, query: str) -> list[CatalogEntry]:
             entry.is_starter,
             len(typed_terms.intersection(entry.terms)),
             accepted_terms.issuperset(entry.title_key.split()),
+            entry.edition_count >= MIN_POPULAR_EDITION_COUNT,
             entry.title_key.startswith(title_key),
+            title_key in entry.title_key,
             entry.edition_count,
             -entry.id,
         )

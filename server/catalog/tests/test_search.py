@@ -52,6 +52,8 @@ def test_a_query_matches_title_and_author_words(owner, classics, query, expected
         ("teh hobbit", "The Hobbit"),
         ("cta", "The Cat in the Hat"),
         ("sharlottes w", "Charlotte's Web"),
+        ("hobbit by tolkien", "The Hobbit"),
+        ("西游纪", "西游记"),
     ],
 )
 def test_a_small_typo_is_tolerated(owner, classics, query, expected_title):
@@ -116,6 +118,12 @@ def test_a_whole_word_comes_before_a_prefix(owner):
     add_titles([f"Catalog {index}" for index in range(300)])
     add_entry("Millions of Cat Tales")
     assert search_titles(owner, "cat")[0] == "Millions of Cat Tales"
+
+
+def test_a_match_in_the_title_comes_before_one_in_the_author(owner):
+    add_entry("三字经", "王应麟")
+    add_entry("小王子")
+    assert search_titles(owner, "王") == ["小王子", "三字经"]
 
 
 def test_editions_of_one_work_give_one_entry(owner):

@@ -12,6 +12,8 @@ from core.errors import FieldErrorCode, ValidationFailedError
 MAX_MARKUP_BYTES = 32 * 1024 * 1024
 DOCUMENT_SUFFIXES = (".xhtml", ".html", ".htm", ".xht", ".xml")
 DECLARED_ENCODING = re.compile(rb"""<\?xml[^>]{0,100}encoding=["']([\w-]{1,30})""")
+# `HTMLParser` raises on an unknown marked section, and on a reference with thousands of digits.
+UNPARSABLE_MARKUP = re.compile(r"<!\[(?:CDATA\[)?|&#\d{20,}")
 
 SKIPPED_TAGS = frozenset({"rt", "rp", "script", "style"})
 BLOCK_TAGS = frozenset(
@@ -98,8 +100,7 @@ def extract_texts(epub: IO[bytes]) -> list[str]:
 
 def parse_text_nodes(markup: str) -> list[str]:
     collector = TextCollector()
-    # `HTMLParser` raises on an unknown marked section, so CDATA is unwrapped and the rest is text.
-    collector.feed(markup.replace("<![CDATA[", "").replace("<![", " "))
+    collector.feed(UNPARSABLE_MARKUP.sub(" ", markup))
     # `close` is not called: it takes quadratic time on unterminated tags (CVE-2025-6069).
     return collector.text_nodes
 

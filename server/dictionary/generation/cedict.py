@@ -78,9 +78,9 @@ def _build_readings(
             line.is_proper_noun,
             line.is_minor,
             -_estimate_frequency(form, line.pinyin, frequencies),
-            # Separates the words that one simplified form merges.
-            -_estimate_frequency(line.traditional, line.pinyin, frequencies),
+            # Of the homophones that one form merges, the common one tends to have more glosses.
             -len(line.glosses),
+            -sum(map(len, line.glosses)),
         )
 
     lines_by_pronunciation = defaultdict(list)

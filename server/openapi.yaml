@@ -236,6 +236,283 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /books/{book_id}/cover:
+    put:
+      operationId: set_cover
+      parameters:
+      - in: path
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: image_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the caller
+      tags:
+      - books
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+    delete:
+      operationId: delete_cover
+      parameters:
+      - in: path
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the caller
+      tags:
+      - books
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /books/{book_id}/files:
+    post:
+      operationId: upload_file_chunk
+      parameters:
+      - in: path
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: file_name
+        schema:
+          type: string
+          maxLength: 255
+          minLength: 1
+        required: true
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - epub
+          - audio
+          - narration
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          minimum: 0
+        required: true
+      - in: query
+        name: sha256
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+          minLength: 1
+        required: true
+      - in: query
+        name: size_bytes
+        schema:
+          type: integer
+          minimum: 0
+        required: true
+      - in: query
+        name: title
+        schema:
+          type: string
+          maxLength: 300
+      - in: query
+        name: upload_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - books
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadProgress'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /books/{book_id}/position:
+    put:
+      operationId: change_position
+      parameters:
+      - in: path
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - books
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /books/{book_id}/review:
+    put:
+      operationId: save_review
+      parameters:
+      - in: path
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - books
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+    delete:
+      operationId: delete_review
+      parameters:
+      - in: path
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - books
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /books/{book_id}/state:
     put:
       operationId: change_reading_status
@@ -253,6 +530,41 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/StatusChangeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /books/{book_id}/track-order:
+    put:
+      operationId: reorder_tracks
+      parameters:
+      - in: path
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - books
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrackOrderRequest'
         required: true
       security:
       - accessToken: []
@@ -356,6 +668,103 @@ paths:
               schema:
                 $ref: '#/components/schemas/DictionaryLookup'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /excerpts:
+    post:
+      operationId: create_excerpt
+      tags:
+      - excerpts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExcerptCreateRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /excerpts/{excerpt_id}:
+    patch:
+      operationId: update_excerpt
+      parameters:
+      - in: path
+        name: excerpt_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - excerpts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExcerptUpdateRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+    delete:
+      operationId: delete_excerpt
+      parameters:
+      - in: path
+        name: excerpt_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - excerpts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -525,6 +934,90 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /files/{file_id}:
+    get:
+      operationId: download_file
+      parameters:
+      - in: header
+        name: If-Range
+        schema:
+          type: string
+      - in: header
+        name: Range
+        schema:
+          type: string
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - signedUrl: []
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+    delete:
+      operationId: delete_file
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /files/{file_id}/dictionary:
     get:
       operationId: get_file_dictionary
@@ -560,6 +1053,39 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /files/{file_id}/url:
+    post:
+      operationId: create_file_url
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignedUrl'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /health:
     get:
       operationId: get_health
@@ -569,6 +1095,49 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /images/{image_id}:
+    get:
+      operationId: download_image
+      parameters:
+      - in: path
+        name: image_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - thumbnail
+          - full
+          type: string
+          default: full
+          minLength: 1
+      tags:
+      - images
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           content:
             application/json:
@@ -740,6 +1309,173 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /members/{member_id}/avatar:
+    put:
+      operationId: set_avatar
+      parameters:
+      - in: query
+        name: image_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+    delete:
+      operationId: delete_avatar
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /public/{share_id}:
+    get:
+      operationId: get_public_share
+      description: Replies with an HTML page unless `Accept` prefers `application/json`.
+      parameters:
+      - in: path
+        name: share_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicShare'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /shares/{share_id}:
+    put:
+      operationId: publish_share
+      parameters:
+      - in: path
+        name: share_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - shares
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShareRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+    delete:
+      operationId: revoke_share
+      parameters:
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: share_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - shares
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /sync:
     get:
       operationId: get_sync_page
@@ -759,6 +1495,194 @@ paths:
               schema:
                 $ref: '#/components/schemas/SyncPage'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /tracks/{track_id}:
+    patch:
+      operationId: update_track
+      parameters:
+      - in: path
+        name: track_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tracks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrackUpdateRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /uploads/{upload_id}:
+    delete:
+      operationId: cancel_upload
+      parameters:
+      - in: path
+        name: upload_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /word-reviews:
+    post:
+      operationId: create_word_review
+      tags:
+      - word-reviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WordReviewRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /words:
+    put:
+      operationId: save_word
+      tags:
+      - words
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WordSaveRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+    patch:
+      operationId: update_word_definition
+      tags:
+      - words
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WordUpdateRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+    delete:
+      operationId: delete_word
+      parameters:
+      - in: query
+        name: book_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: headword
+        schema:
+          type: string
+          maxLength: 100
+          minLength: 1
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - words
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -793,6 +1717,70 @@ components:
       - email
       - id
       - member_id
+    AudioFormat:
+      enum:
+      - mp3
+      - m4a
+      type: string
+    AudioPosition:
+      type: object
+      properties:
+        track_id:
+          type: string
+          format: uuid
+        seconds:
+          type: number
+          format: double
+          minimum: 0
+      required:
+      - seconds
+      - track_id
+    AudioTrack:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        file_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/TrackKind'
+        format:
+          $ref: '#/components/schemas/AudioFormat'
+        duration_seconds:
+          type: number
+          format: double
+        order:
+          type: integer
+          nullable: true
+        size_bytes:
+          type: integer
+        sha256:
+          type: string
+        added_by_id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - added_by_id
+      - book_id
+      - created_at
+      - duration_seconds
+      - file_name
+      - format
+      - id
+      - kind
+      - order
+      - sha256
+      - size_bytes
+      - title
     AuthResult:
       type: object
       properties:
@@ -830,6 +1818,10 @@ components:
           type: boolean
         is_archived:
           type: boolean
+        cover_id:
+          type: string
+          format: uuid
+          nullable: true
         added_by_id:
           type: string
           format: uuid
@@ -839,6 +1831,7 @@ components:
       required:
       - added_by_id
       - authors
+      - cover_id
       - created_at
       - description
       - has_paper_copy
@@ -1074,6 +2067,46 @@ components:
       required:
       - pinyin
       - tone
+    EpubFile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        size_bytes:
+          type: integer
+        sha256:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - book_id
+      - created_at
+      - id
+      - sha256
+      - size_bytes
+    EpubPosition:
+      type: object
+      properties:
+        file_id:
+          type: string
+          format: uuid
+        cfi:
+          type: string
+          maxLength: 2000
+        pct:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+      required:
+      - cfi
+      - file_id
+      - pct
     Error:
       type: object
       properties:
@@ -1098,15 +2131,113 @@ components:
       - no_family
       - forbidden
       - not_found
+      - no_longer_shared
       - method_not_allowed
       - already_in_family
       - ownership_not_transferred
       - family_has_members
       - request_too_large
+      - file_too_large
+      - image_too_large
+      - quota_exceeded
+      - unsupported_file_type
+      - range_not_satisfiable
       - validation_failed
+      - file_damaged
+      - drm_protected
+      - archive_bomb
+      - checksum_mismatch
       - throttled
       - server_error
       type: string
+    Excerpt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        location:
+          type: string
+        epub_cfi:
+          type: string
+          nullable: true
+        epub_file_id:
+          type: string
+          format: uuid
+          nullable: true
+        share_id:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - book_id
+      - created_at
+      - epub_cfi
+      - epub_file_id
+      - id
+      - location
+      - member_id
+      - share_id
+      - text
+    ExcerptCreateRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        location:
+          type: string
+          maxLength: 300
+        id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 2000
+        epub_cfi:
+          type: string
+          nullable: true
+          maxLength: 2000
+        epub_file_id:
+          type: string
+          format: uuid
+          nullable: true
+        changed_at:
+          type: string
+          format: date-time
+      required:
+      - book_id
+      - changed_at
+      - id
+      - member_id
+      - text
+    ExcerptUpdateRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        location:
+          type: string
+          maxLength: 300
+        text:
+          type: string
+          maxLength: 2000
+      required:
+      - member_id
     Family:
       type: object
       properties:
@@ -1263,10 +2394,15 @@ components:
           type: array
           items:
             type: string
+        avatar_id:
+          type: string
+          format: uuid
+          nullable: true
         joined_at:
           type: string
           format: date-time
       required:
+      - avatar_id
       - display_name
       - id
       - interests
@@ -1312,6 +2448,65 @@ components:
       - conjunction
       - interjection
       - contraction
+    PositionRequest:
+      type: object
+      description: Has exactly one of `epub` and `audio`.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        read_index:
+          type: integer
+          maximum: 10000
+          minimum: 0
+        date:
+          type: string
+          format: date
+        changed_at:
+          type: string
+          format: date-time
+        progress_pct:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        epub:
+          $ref: '#/components/schemas/EpubPosition'
+        audio:
+          $ref: '#/components/schemas/AudioPosition'
+      required:
+      - changed_at
+      - date
+      - member_id
+      - progress_pct
+      - read_index
+    PublicShare:
+      type: object
+      properties:
+        share_id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ShareKind'
+        book_title:
+          type: string
+        text:
+          type: string
+        rating:
+          type: integer
+          nullable: true
+        author_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author_name
+      - book_title
+      - created_at
+      - kind
+      - rating
+      - share_id
+      - text
     ReadingLog:
       type: object
       properties:
@@ -1385,12 +2580,60 @@ components:
         status_updated_at:
           type: string
           format: date-time
+        epub_cfi:
+          type: string
+          nullable: true
+        epub_file_id:
+          type: string
+          format: uuid
+          nullable: true
+        epub_pct:
+          type: number
+          format: double
+          nullable: true
+        epub_position_updated_at:
+          type: string
+          format: date-time
+          nullable: true
+        audio_track_id:
+          type: string
+          format: uuid
+          nullable: true
+        audio_position_seconds:
+          type: number
+          format: double
+          nullable: true
+        audio_position_updated_at:
+          type: string
+          format: date-time
+          nullable: true
+        position_pct:
+          type: integer
+          nullable: true
+        position_date:
+          type: string
+          format: date
+          nullable: true
+        position_updated_at:
+          type: string
+          format: date-time
+          nullable: true
       required:
+      - audio_position_seconds
+      - audio_position_updated_at
+      - audio_track_id
       - book_id
+      - epub_cfi
+      - epub_file_id
+      - epub_pct
+      - epub_position_updated_at
       - finished_at
       - id
       - last_read_on
       - member_id
+      - position_date
+      - position_pct
+      - position_updated_at
       - progress_pct
       - read_index
       - started_at
@@ -1417,6 +2660,80 @@ components:
           type: string
       required:
       - refresh_token
+    Review:
+      type: object
+      properties:
+        id:
+          type: string
+        member_id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        rating:
+          type: integer
+        text:
+          type: string
+        share_id:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+      required:
+      - book_id
+      - created_at
+      - id
+      - member_id
+      - rating
+      - share_id
+      - text
+      - updated_at
+    ReviewRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        text:
+          type: string
+          maxLength: 5000
+        changed_at:
+          type: string
+          format: date-time
+      required:
+      - changed_at
+      - member_id
+      - rating
+      - text
+    ShareKind:
+      enum:
+      - review
+      - excerpt
+      type: string
+    ShareRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ShareKind'
+        item_id:
+          type: string
+          maxLength: 73
+      required:
+      - item_id
+      - kind
+      - member_id
     SignInRequest:
       type: object
       properties:
@@ -1448,6 +2765,17 @@ components:
       - display_name
       - email
       - password
+    SignedUrl:
+      type: object
+      properties:
+        path:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - path
     StatusChangeRequest:
       type: object
       properties:
@@ -1512,6 +2840,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Book'
+        epub_files:
+          type: array
+          items:
+            $ref: '#/components/schemas/EpubFile'
+        audio_tracks:
+          type: array
+          items:
+            $ref: '#/components/schemas/AudioTrack'
         reading_states:
           type: array
           items:
@@ -1524,21 +2860,49 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReadingLog'
+        reviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        excerpts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Excerpt'
+        vocab_words:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabWord'
+        word_reviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordReview'
       required:
+      - audio_tracks
       - book_completions
       - books
+      - epub_files
+      - excerpts
       - families
       - members
       - reading_logs
       - reading_states
+      - reviews
+      - vocab_words
+      - word_reviews
     TableName:
       enum:
       - families
       - members
       - books
+      - epub_files
+      - audio_tracks
       - reading_states
       - book_completions
       - reading_logs
+      - reviews
+      - excerpts
+      - vocab_words
+      - word_reviews
       type: string
     Tombstone:
       type: object
@@ -1550,8 +2914,294 @@ components:
       required:
       - id
       - table
+    TrackKind:
+      enum:
+      - audio
+      - narration
+      type: string
+    TrackOrderRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        track_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+      required:
+      - member_id
+      - track_ids
+    TrackUpdateRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 300
+        kind:
+          $ref: '#/components/schemas/TrackKind'
+      required:
+      - member_id
+    UploadProgress:
+      type: object
+      properties:
+        received_bytes:
+          type: integer
+        is_complete:
+          type: boolean
+      required:
+      - is_complete
+      - received_bytes
+    VocabWord:
+      type: object
+      properties:
+        id:
+          type: string
+        member_id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        book_title:
+          type: string
+        headword:
+          type: string
+        lang:
+          $ref: '#/components/schemas/WordLanguage'
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordReading'
+        chosen_reading_index:
+          type: integer
+          nullable: true
+        definition:
+          type: string
+        is_definition_pending:
+          type: boolean
+        context:
+          type: string
+        epub_cfi:
+          type: string
+          nullable: true
+        epub_file_id:
+          type: string
+          format: uuid
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - book_id
+      - book_title
+      - chosen_reading_index
+      - context
+      - created_at
+      - definition
+      - epub_cfi
+      - epub_file_id
+      - headword
+      - id
+      - is_definition_pending
+      - lang
+      - member_id
+      - readings
+    WordLanguage:
+      enum:
+      - zh
+      - en
+      - other
+      type: string
+    WordReading:
+      type: object
+      properties:
+        pinyin:
+          type: string
+          maxLength: 300
+        tone:
+          type: integer
+          maximum: 5
+          minimum: 1
+        syllables:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordSyllable'
+          maxItems: 100
+        definitions:
+          type: array
+          items:
+            type: string
+            maxLength: 2000
+          maxItems: 100
+      required:
+      - definitions
+      - pinyin
+      - syllables
+      - tone
+    WordReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        word_id:
+          type: string
+        member_id:
+          type: string
+          format: uuid
+        result:
+          $ref: '#/components/schemas/WordReviewResult'
+        reviewed_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - member_id
+      - result
+      - reviewed_at
+      - word_id
+    WordReviewRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+        word_id:
+          type: string
+          maxLength: 174
+        result:
+          $ref: '#/components/schemas/WordReviewResult'
+        reviewed_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - member_id
+      - result
+      - reviewed_at
+      - word_id
+    WordReviewResult:
+      enum:
+      - known
+      - again
+      type: string
+    WordSaveRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        headword:
+          type: string
+          maxLength: 100
+        book_title:
+          type: string
+          maxLength: 300
+        lang:
+          $ref: '#/components/schemas/WordLanguage'
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordReading'
+          maxItems: 20
+        chosen_reading_index:
+          type: integer
+          minimum: 0
+          nullable: true
+        definition:
+          type: string
+          maxLength: 10000
+        is_definition_pending:
+          type: boolean
+        context:
+          type: string
+          maxLength: 2000
+        epub_cfi:
+          type: string
+          nullable: true
+          maxLength: 2000
+        epub_file_id:
+          type: string
+          format: uuid
+          nullable: true
+        changed_at:
+          type: string
+          format: date-time
+      required:
+      - book_id
+      - book_title
+      - changed_at
+      - chosen_reading_index
+      - context
+      - definition
+      - epub_cfi
+      - epub_file_id
+      - headword
+      - is_definition_pending
+      - lang
+      - member_id
+      - readings
+    WordSyllable:
+      type: object
+      properties:
+        pinyin:
+          type: string
+          maxLength: 300
+        tone:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - pinyin
+      - tone
+    WordUpdateRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        book_id:
+          type: string
+          format: uuid
+        headword:
+          type: string
+          maxLength: 100
+        lang:
+          $ref: '#/components/schemas/WordLanguage'
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordReading'
+          maxItems: 20
+        chosen_reading_index:
+          type: integer
+          minimum: 0
+          nullable: true
+        definition:
+          type: string
+          maxLength: 10000
+      required:
+      - book_id
+      - headword
+      - member_id
   securitySchemes:
     accessToken:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    signedUrl:
+      type: apiKey
+      in: query
+      name: signature

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { serverDirectory } from './paths';
 import { isCommandSuccessful, runCommand, type Command } from './processes';
 import { SetupError } from './setupError';
@@ -8,6 +9,7 @@ export function createServerEnvironment(databaseUrl: string, publicUrl: string):
   return {
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: publicUrl,
+    MEDIA_ROOT: path.join(serverDirectory, 'media'),
     SECRET_KEY: 'development-only-secret-key-that-protects-no-real-data',
     SIGNUP_LIMIT_PER_HOUR: '100000',
     PYTHONUNBUFFERED: '1',

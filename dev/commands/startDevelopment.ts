@@ -16,7 +16,6 @@ async function startDevelopment(): Promise<void> {
 
   const environment = {
     ...createServerEnvironment(databaseUrl, formatLoopbackUrl(serverPort)),
-    DEBUG: 'true',
     EXTRA_ALLOWED_HOSTS: `localhost,${androidEmulatorHost}`,
   };
   await migrateDatabase(environment);

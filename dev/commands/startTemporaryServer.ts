@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -12,6 +14,7 @@ import {
   migrateDatabase,
   type ServerEnvironment,
 } from './django';
+import { outputDirectory } from './paths';
 import { findFreePort, formatLoopbackUrl, loopbackHost } from './ports';
 import { startHttpProcess } from './processes';
 
@@ -27,7 +30,7 @@ export interface TemporaryServer {
   /** Pass it to `createPoetryCommand` to run a script against the same database. */
   environment: ServerEnvironment;
   getLog(): string;
-  /** Stops gunicorn and drops the database. */
+  /** Stops gunicorn and deletes the database and the uploaded files. */
   stop(): Promise<void>;
 }
 
@@ -40,7 +43,12 @@ export async function startTemporaryServer(
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
   const port = await findFreePort();
   const url = formatLoopbackUrl(port);
-  const environment = { ...createServerEnvironment(databaseUrl, url), ...options.environment };
+  const mediaDirectory = path.join(outputDirectory, 'media', databaseName);
+  const environment = {
+    ...createServerEnvironment(databaseUrl, url),
+    MEDIA_ROOT: mediaDirectory,
+    ...options.environment,
+  };
   const gunicornArgs = [
     'config.wsgi',
     `--bind=${loopbackHost}:${port}`,
@@ -64,6 +72,7 @@ export async function startTemporaryServer(
       async stop() {
         await gunicorn.stop();
         await dropDatabase(databaseUrl);
+        await rm(mediaDirectory, { recursive: true, force: true });
       },
     };
   } catch (error) {

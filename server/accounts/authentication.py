@@ -12,12 +12,7 @@ class AccessTokenAuthentication(JWTAuthentication):
     """Accepts a JWT only while its `AuthSession` exists, so a sign-out takes effect at once."""
 
     def get_user(self, validated_token: Token) -> Account:  # type: ignore[override]
-        session_id = validated_token[SESSION_ID_CLAIM]
-        try:
-            return Account.objects.get(auth_sessions__id=session_id)
-        except Account.DoesNotExist:
-            message = f"AuthSession {session_id} has been revoked"
-            raise ApiError(ErrorCode.NOT_AUTHENTICATED, message) from None
+        return get_session_account(session_id=validated_token[SESSION_ID_CLAIM])
 
 
 class AccessTokenScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
@@ -29,3 +24,17 @@ def get_account(request: Request) -> Account:
     if not isinstance(request.user, Account):
         raise ApiError(ErrorCode.NOT_AUTHENTICATED, "The request has no access token")
     return request.user
+
+
+def get_session_id(request: Request) -> str:
+    if not isinstance(request.auth, Token):
+        raise ApiError(ErrorCode.NOT_AUTHENTICATED, "The request has no access token")
+    return str(request.auth[SESSION_ID_CLAIM])
+
+
+def get_session_account(*, session_id: str) -> Account:
+    try:
+        return Account.objects.get(auth_sessions__id=session_id)
+    except Account.DoesNotExist:
+        message = f"AuthSession {session_id} has been revoked"
+        raise ApiError(ErrorCode.NOT_AUTHENTICATED, message) from None

@@ -21,6 +21,8 @@ class Book(SyncedModel):
     page_count = models.PositiveSmallIntegerField(null=True)
     has_paper_copy = models.BooleanField(default=False)
     is_archived = models.BooleanField(default=False)
+    # The id of a `files.Image`.
+    cover_id = models.UUIDField(null=True)
     added_by = models.ForeignKey(Member, on_delete=models.RESTRICT, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
 

@@ -37,6 +37,7 @@ class BookSerializer(serializers.Serializer[Any]):
     page_count = serializers.IntegerField(allow_null=True)
     has_paper_copy = serializers.BooleanField()
     is_archived = serializers.BooleanField()
+    cover_id = serializers.UUIDField(allow_null=True)
     added_by_id = serializers.UUIDField()
     created_at = serializers.DateTimeField()
 

@@ -6,9 +6,12 @@ from books.selectors import get_editable_book
 from families.authorization import authorize_member
 from families.models import Member
 from families.writes import begin_family_write, save_row
+from files.services import delete_book_files
 from reading.services import delete_reading_history, recalculate_book_progress
+from reviews.services import delete_book_reviews_and_excerpts
 from sync.models import TableName
 from sync.services import delete_rows, is_repeated_create
+from words.services import record_final_book_title
 
 
 class BookFields(TypedDict, total=False):
@@ -52,4 +55,7 @@ def delete_book(*, caller: Member, book_id: UUID) -> None:
     with begin_family_write(caller=caller) as write:
         book = get_editable_book(member=write.caller, book_id=book_id)
         delete_reading_history(write=write, book=book)
+        delete_book_reviews_and_excerpts(write=write, book=book)
+        delete_book_files(write=write, book=book)
+        record_final_book_title(write=write, book=book)
         delete_rows(write=write, table=TableName.BOOKS, rows=Book.objects.filter(id=book.id))

@@ -1,6 +1,7 @@
 """Settings come from the environment, and every default is the production value."""
 
 from datetime import timedelta
+from pathlib import Path
 
 import environ
 from django.core.exceptions import ImproperlyConfigured
@@ -11,6 +12,9 @@ DEBUG = env.bool("DEBUG", default=False)
 SECRET_KEY = env.str("SECRET_KEY")
 SIGNUP_LIMIT_PER_HOUR = env.int("SIGNUP_LIMIT_PER_HOUR", default=20)
 TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(Path(__file__).parent.parent / "media"))
+FAMILY_QUOTA_BYTES = int(env.float("FAMILY_QUOTA_GB", default=50) * 1024**3)
 
 PUBLIC_URL = env.str("PUBLIC_URL")
 public_url = env.url("PUBLIC_URL")
@@ -39,6 +43,9 @@ INSTALLED_APPS = [
     "families",
     "books",
     "reading",
+    "files",
+    "reviews",
+    "words",
     "sync",
     "catalog",
     "dictionary",
@@ -49,6 +56,8 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "core.middleware.disable_caching",
 ]
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 ROOT_URLCONF = "config.urls"
 WSGI_APPLICATION = "config.wsgi.application"
@@ -85,11 +94,16 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_PATCH": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "AudioFormat": "files.models.AudioFormat",
         "ErrorCode": "core.errors.ErrorCode",
         "LogSource": "reading.models.LogSource",
         "MemberRole": "families.models.MemberRole",
         "ReadingStatus": "reading.rules.ReadingStatus",
+        "ShareKind": "reviews.models.ShareKind",
         "TableName": "sync.models.TableName",
+        "TrackKind": "files.models.TrackKind",
+        "WordLanguage": "words.models.WordLanguage",
+        "WordReviewResult": "words.models.WordReviewResult",
     },
 }
 

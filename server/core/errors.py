@@ -11,12 +11,22 @@ class ErrorCode(models.TextChoices):
     NO_FAMILY = "no_family"
     FORBIDDEN = "forbidden"
     NOT_FOUND = "not_found"
+    NO_LONGER_SHARED = "no_longer_shared"
     METHOD_NOT_ALLOWED = "method_not_allowed"
     ALREADY_IN_FAMILY = "already_in_family"
     OWNERSHIP_NOT_TRANSFERRED = "ownership_not_transferred"
     FAMILY_HAS_MEMBERS = "family_has_members"
     REQUEST_TOO_LARGE = "request_too_large"
+    FILE_TOO_LARGE = "file_too_large"
+    IMAGE_TOO_LARGE = "image_too_large"
+    QUOTA_EXCEEDED = "quota_exceeded"
+    UNSUPPORTED_FILE_TYPE = "unsupported_file_type"
+    RANGE_NOT_SATISFIABLE = "range_not_satisfiable"
     VALIDATION_FAILED = "validation_failed"
+    FILE_DAMAGED = "file_damaged"
+    DRM_PROTECTED = "drm_protected"
+    ARCHIVE_BOMB = "archive_bomb"
+    CHECKSUM_MISMATCH = "checksum_mismatch"
     THROTTLED = "throttled"
     SERVER_ERROR = "server_error"
 
@@ -42,12 +52,22 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.NO_FAMILY: 403,
     ErrorCode.FORBIDDEN: 403,
     ErrorCode.NOT_FOUND: 404,
+    ErrorCode.NO_LONGER_SHARED: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
     ErrorCode.ALREADY_IN_FAMILY: 409,
     ErrorCode.OWNERSHIP_NOT_TRANSFERRED: 409,
     ErrorCode.FAMILY_HAS_MEMBERS: 409,
     ErrorCode.REQUEST_TOO_LARGE: 413,
+    ErrorCode.FILE_TOO_LARGE: 413,
+    ErrorCode.IMAGE_TOO_LARGE: 413,
+    ErrorCode.QUOTA_EXCEEDED: 413,
+    ErrorCode.UNSUPPORTED_FILE_TYPE: 415,
+    ErrorCode.RANGE_NOT_SATISFIABLE: 416,
     ErrorCode.VALIDATION_FAILED: 422,
+    ErrorCode.FILE_DAMAGED: 422,
+    ErrorCode.DRM_PROTECTED: 422,
+    ErrorCode.ARCHIVE_BOMB: 422,
+    ErrorCode.CHECKSUM_MISMATCH: 422,
     ErrorCode.THROTTLED: 429,
     ErrorCode.SERVER_ERROR: 500,
 }

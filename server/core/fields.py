@@ -1,5 +1,6 @@
 """Serializer fields that several apps share."""
 
+import math
 from datetime import date, datetime, timedelta
 from typing import Any
 
@@ -21,13 +22,27 @@ class TextField(serializers.CharField):
         return super().to_internal_value(data)
 
 
-class TextListField(serializers.ListField):
+class BoundedListField(serializers.ListField):
     """Reports an over-long list as `too_many`, since `too_long` describes one of its items."""
 
-    def to_internal_value(self, data: Any) -> list[str]:
+    def to_internal_value(self, data: Any) -> list[Any]:
         if isinstance(data, list) and self.max_length is not None and len(data) > self.max_length:
             raise serializers.ValidationError(code=FieldErrorCode.TOO_MANY)
         return super().to_internal_value(data)
+
+
+class TextListField(BoundedListField):
+    """A list of `TextField` values."""
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Refuses "nan", which would pass `min_value` and `max_value`."""
+
+    def to_internal_value(self, data: Any) -> float:
+        number = super().to_internal_value(data)
+        if not math.isfinite(number):
+            self.fail("invalid")
+        return number
 
 
 class LocalDateField(serializers.DateField):

@@ -2,10 +2,13 @@
 
 from typing import Any
 
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiResponse, extend_schema_field, inline_serializer
 from rest_framework import serializers
 
 from core.errors import ErrorCode, FieldErrorCode
+
+BINARY_REQUEST = {"application/octet-stream": OpenApiTypes.BINARY}
 
 
 @extend_schema_field(

@@ -45,7 +45,7 @@ def record_attempt(subjects: Mapping[RateLimit, str]) -> None:
     The transaction is durable, so a later rollback in the request cannot undo the count.
     """
     now = timezone.now()
-    RateLimitCounter.objects.filter(expires_at__lte=now).delete()
+    delete_expired_counters()
     with transaction.atomic(durable=True):
         for limit, subject in subjects.items():
             counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
@@ -70,6 +70,12 @@ def limit_failures(subjects: Mapping[RateLimit, str]) -> Iterator[None]:
         RateLimitCounter.objects.filter(key=_build_key(limit, subject), attempt_count__gt=0).update(
             attempt_count=F("attempt_count") - 1
         )
+
+
+def delete_expired_counters() -> int:
+    """Return the number of counters deleted."""
+    deleted_count, _ = RateLimitCounter.objects.filter(expires_at__lte=timezone.now()).delete()
+    return deleted_count
 
 
 def _build_key(limit: RateLimit, subject: str) -> str:

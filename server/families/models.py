@@ -59,6 +59,8 @@ class Member(SyncedModel):
     is_guardian = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True)
     interests = ArrayField(models.CharField(max_length=MAX_INTEREST_LENGTH), default=list)
+    # The id of a `files.Image`.
+    avatar_id = models.UUIDField(null=True)
     joined_at = models.DateTimeField(default=timezone.now)
 
     class Meta(SyncedModel.Meta):

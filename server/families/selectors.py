@@ -48,3 +48,11 @@ def list_visible_members(*, caller: Member) -> QuerySet[Any]:
 
 def list_former_members(*, caller: Member) -> QuerySet[Member]:
     return Member.objects.filter(family_id=caller.family_id, is_active=False)
+
+
+def list_represented_members(*, caller: Member) -> QuerySet[Member]:
+    """Return the caller and, for a guardian, the child profiles: those whose words they see."""
+    condition = Q(id=caller.id)
+    if caller.is_guardian:
+        condition |= Q(account__isnull=True, is_active=True)
+    return Member.objects.filter(condition, family_id=caller.family_id)

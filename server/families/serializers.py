@@ -31,6 +31,7 @@ class MemberSerializer(serializers.Serializer[Any]):
     is_guardian = serializers.BooleanField()
     is_active = serializers.BooleanField()
     interests = serializers.ListField(source="visible_interests", child=serializers.CharField())
+    avatar_id = serializers.UUIDField(allow_null=True)
     joined_at = serializers.DateTimeField()
 
 

@@ -11,6 +11,8 @@ from families.invites import save_new_invite_code
 from families.models import Family, Member, MemberRole
 from families.selectors import get_active_member
 from families.writes import FamilyWrite, begin_family_write, increment_revision, save_row
+from files.services import delete_family_contents
+from reviews.shares import revoke_member_shares
 
 
 @transaction.atomic
@@ -97,6 +99,7 @@ def delete_family(*, caller: Member) -> None:
         if member_count > 1:
             message = f"Family {write.family.id} has {member_count} active members"
             raise ApiError(ErrorCode.FAMILY_HAS_MEMBERS, message)
+        delete_family_contents(write=write)
         write.family.delete()
 
 
@@ -133,6 +136,7 @@ def _deactivate_member(*, write: FamilyWrite, member: Member) -> None:
     member.is_active = False
     member.is_guardian = False
     save_row(write=write, row=member)
+    revoke_member_shares(write=write, member=member)
     save_new_invite_code(family=write.family)
     _replace_sync_epoch(family=write.family)
 

@@ -5,6 +5,7 @@ from books.models import MAX_PAGE_COUNT, Book
 from families.models import Member, SyncedModel
 from reading.rules import COMPLETE_PCT, ReadingStatus
 
+MAX_CFI_LENGTH = 2_000
 MAX_READ_INDEX = 10_000
 MAX_LOG_SECONDS = 86_400
 MAX_MANUAL_LOG_SECONDS = 36_000
@@ -37,6 +38,17 @@ class ReadingState(MemberBookModel):
     started_at = models.DateTimeField(null=True)
     finished_at = models.DateTimeField(null=True)
     status_updated_at = models.DateTimeField()
+    # The file ids are not foreign keys, because a position outlives a replaced file.
+    epub_cfi = models.CharField(max_length=MAX_CFI_LENGTH, null=True)  # noqa: DJ001
+    epub_file_id = models.UUIDField(null=True)
+    epub_pct = models.FloatField(null=True)
+    epub_position_updated_at = models.DateTimeField(null=True)
+    audio_track_id = models.UUIDField(null=True)
+    audio_position_seconds = models.FloatField(null=True)
+    audio_position_updated_at = models.DateTimeField(null=True)
+    position_pct = models.PositiveSmallIntegerField(null=True)
+    position_date = models.DateField(null=True)
+    position_updated_at = models.DateTimeField(null=True)
 
     class Meta(MemberBookModel.Meta):
         constraints = [

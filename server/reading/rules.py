@@ -2,13 +2,16 @@
 
 import datetime
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from typing import Literal
 from uuid import UUID
 
 from django.db.models import TextChoices
 
+from reading.positions import Position, PositionChange, merge_position
+
 COMPLETE_PCT = 100
+UNIX_EPOCH = datetime.datetime(1970, 1, 1, tzinfo=datetime.UTC)
 
 
 class ReadingStatus(TextChoices):
@@ -26,9 +29,10 @@ class State:
     read_index: int = 0
     started_at: datetime.datetime | None = None
     finished_at: datetime.datetime | None = None
-    status_updated_at: datetime.datetime | None = None
+    status_updated_at: datetime.datetime = UNIX_EPOCH
     # The date of each `BookCompletion`, by its `read_index`.
     completion_dates: Mapping[int, datetime.date] = field(default_factory=dict)
+    position: Position = field(default_factory=Position)
 
 
 @dataclass(frozen=True)
@@ -69,9 +73,11 @@ def apply_status_change(state: State, change: StatusChange) -> State:
 
     started_at, finished_at = state.started_at, state.finished_at
     completion_dates = dict(state.completion_dates)
+    position = state.position
     if change.read_index > state.read_index:
         completion_dates.setdefault(state.read_index, change.date)
         started_at = finished_at = None
+        position = Position()
 
     started_at = None if change.status == ReadingStatus.WANT else started_at or change.changed_at
     if change.status == ReadingStatus.FINISHED:
@@ -88,7 +94,14 @@ def apply_status_change(state: State, change: StatusChange) -> State:
         finished_at=finished_at,
         status_updated_at=change.changed_at,
         completion_dates=completion_dates,
+        position=position,
     )
+
+
+def apply_position_change(state: State, change: PositionChange) -> State:
+    if change.read_index != state.read_index:
+        return state
+    return replace(state, position=merge_position(state.position, change))
 
 
 def apply_log_write(state: State, log_write: LogWrite, logs: Sequence[Log]) -> State:
@@ -97,7 +110,8 @@ def apply_log_write(state: State, log_write: LogWrite, logs: Sequence[Log]) -> S
     if log.read_index != state.read_index or state.status == ReadingStatus.FINISHED:
         return state
 
-    is_latest = log == _find_latest_log(_filter_current_logs(state, logs))
+    is_latest_log = log == _find_latest_log(_filter_current_logs(state, logs))
+    is_latest = is_latest_log and not _is_position_later(state.position, log)
     if is_latest and log.percentage is not None and log.percentage >= COMPLETE_PCT:
         status = ReadingStatus.FINISHED
     elif log_write.kind == "create" and state.status != ReadingStatus.READING:
@@ -110,14 +124,16 @@ def apply_log_write(state: State, log_write: LogWrite, logs: Sequence[Log]) -> S
 
 def calculate_progress(state: State, logs: Sequence[Log]) -> Progress:
     current_logs = _filter_current_logs(state, logs)
-    last_read_on = max((log.date for log in current_logs), default=None)
+    dates = [*(log.date for log in current_logs), state.position.position_date]
+    last_read_on = max((date for date in dates if date is not None), default=None)
     if state.status == ReadingStatus.FINISHED:
         return Progress(COMPLETE_PCT, last_read_on)
     latest_log = _find_latest_log(
         [log for log in current_logs if (log.percentage or 0) < COMPLETE_PCT]
     )
-    percentage = latest_log.percentage if latest_log else None
-    return Progress(percentage or 0, last_read_on)
+    if latest_log is None or _is_position_later(state.position, latest_log):
+        return Progress(state.position.position_pct or 0, last_read_on)
+    return Progress(latest_log.percentage or 0, last_read_on)
 
 
 def calculate_percentage(
@@ -133,7 +149,14 @@ def calculate_percentage(
 def _is_stale_change(state: State, change: StatusChange) -> bool:
     if change.read_index != state.read_index:
         return change.read_index < state.read_index
-    return state.status_updated_at is not None and change.changed_at < state.status_updated_at
+    return change.changed_at < state.status_updated_at
+
+
+def _is_position_later(position: Position, log: Log) -> bool:
+    """The position wins a tie."""
+    if position.position_date is None or position.position_updated_at is None:
+        return False
+    return (position.position_date, position.position_updated_at) >= (log.date, log.created_at)
 
 
 def _filter_current_logs(state: State, logs: Sequence[Log]) -> list[Log]:

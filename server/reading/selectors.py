@@ -12,15 +12,15 @@ RowT = TypeVar("RowT", bound=MemberBookModel)
 
 
 def list_visible_states(*, caller: Member) -> QuerySet[ReadingState]:
-    return _filter_visible_rows(ReadingState.objects.all(), caller=caller)
+    return filter_visible_rows(ReadingState.objects.all(), caller=caller)
 
 
 def list_visible_completions(*, caller: Member) -> QuerySet[BookCompletion]:
-    return _filter_visible_rows(BookCompletion.objects.all(), caller=caller)
+    return filter_visible_rows(BookCompletion.objects.all(), caller=caller)
 
 
 def list_visible_logs(*, caller: Member) -> QuerySet[ReadingLog]:
-    return _filter_visible_rows(ReadingLog.objects.all(), caller=caller)
+    return filter_visible_rows(ReadingLog.objects.all(), caller=caller)
 
 
 def get_editable_log(*, member: Member, log_id: UUID) -> ReadingLog:
@@ -34,7 +34,7 @@ def get_editable_log(*, member: Member, log_id: UUID) -> ReadingLog:
     return log
 
 
-def _filter_visible_rows(rows: QuerySet[RowT], *, caller: Member) -> QuerySet[RowT]:
+def filter_visible_rows(rows: QuerySet[RowT], *, caller: Member) -> QuerySet[RowT]:
     # A subquery, unlike a join, leaves PostgreSQL scanning the sync index in page order.
     return rows.filter(family_id=caller.family_id).exclude(
         member__in=list_former_members(caller=caller)

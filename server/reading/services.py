@@ -16,6 +16,7 @@ from reading.models import (
     ReadingLog,
     ReadingState,
 )
+from reading.positions import PositionChange
 from reading.rules import LogWrite, StatusChange
 from reading.selectors import get_editable_log
 from reading.state_updates import update_reading_state
@@ -44,6 +45,15 @@ def change_reading_status(
         member = authorize_member(caller=write.caller, member_id=member_id)
         book = get_book_for_member(member=member, book_id=book_id)
         change = StatusChange(status, read_index, date, changed_at)
+        update_reading_state(write=write, member_id=member.id, book=book, event=change)
+
+
+def change_position(
+    *, caller: Member, member_id: UUID, book_id: UUID, change: PositionChange
+) -> None:
+    with begin_family_write(caller=caller) as write:
+        member = authorize_member(caller=write.caller, member_id=member_id)
+        book = get_book_for_member(member=member, book_id=book_id)
         update_reading_state(write=write, member_id=member.id, book=book, event=change)
 
 

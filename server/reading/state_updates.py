@@ -2,13 +2,14 @@
 
 import datetime
 from collections.abc import Mapping
-from dataclasses import asdict
+from dataclasses import asdict, fields
 from uuid import UUID
 
 from books.models import Book
 from families.writes import FamilyWrite, save_row
 from reading import rules
 from reading.models import BookCompletion, ReadingLog, ReadingState
+from reading.positions import Position, PositionChange
 from sync.models import TableName
 from sync.services import delete_rows, delete_tombstone
 
@@ -18,7 +19,7 @@ def update_reading_state(
     write: FamilyWrite,
     member_id: UUID,
     book: Book,
-    event: rules.StatusChange | rules.LogWrite | None = None,
+    event: rules.StatusChange | rules.LogWrite | PositionChange | None = None,
 ) -> None:
     """Apply `event`, if there is one, and derive the progress again."""
     row = ReadingState.objects.filter(member_id=member_id, book=book).first()
@@ -30,11 +31,13 @@ def update_reading_state(
             state = rules.apply_status_change(previous_state, event)
         case rules.LogWrite():
             state = rules.apply_log_write(previous_state, event, logs)
+        case PositionChange():
+            state = rules.apply_position_change(previous_state, event)
         case None:
             state = previous_state
 
-    if state.status_updated_at is None:
-        # The status has never changed, which the absence of a row already expresses.
+    if row is None and state == rules.State():
+        # Nothing has ever changed, which the absence of a row already expresses.
         return
     if row is None:
         row = ReadingState(id=f"{member_id}:{book.id}", member_id=member_id, book=book)
@@ -58,6 +61,7 @@ def _load_state(*, row: ReadingState | None) -> rules.State:
         finished_at=row.finished_at,
         status_updated_at=row.status_updated_at,
         completion_dates=dict(completions.values_list("read_index", "date")),
+        position=Position(**{field.name: getattr(row, field.name) for field in fields(Position)}),
     )
 
 
@@ -80,8 +84,8 @@ def _save_state(
     *, write: FamilyWrite, row: ReadingState, state: rules.State, progress: rules.Progress
 ) -> None:
     """An unchanged row keeps its revision, so that devices do not download it again."""
-    values = asdict(state) | asdict(progress)
-    del values["completion_dates"]
+    values = asdict(state) | asdict(state.position) | asdict(progress)
+    del values["completion_dates"], values["position"]
     if all(getattr(row, name) == value for name, value in values.items()):
         return
     for name, value in values.items():

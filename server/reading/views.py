@@ -6,13 +6,15 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.openapi import describe_responses
+from core.serializers import MemberQuerySerializer
 from core.validation import validate_input
 from families.authorization import get_caller
 from reading import services
+from reading.positions import PositionChange
 from reading.serializers import (
     LogCreateRequestSerializer,
-    LogDeleteQuerySerializer,
     LogUpdateRequestSerializer,
+    PositionRequestSerializer,
     StatusChangeRequestSerializer,
 )
 
@@ -27,6 +29,22 @@ class ReadingStateView(APIView):
         caller = get_caller(request)
         body = validate_input(StatusChangeRequestSerializer, request.data)
         services.change_reading_status(caller=caller, book_id=book_id, **body)
+        return Response(status=204)
+
+
+class PositionView(APIView):
+    @extend_schema(
+        operation_id="change_position",
+        request=PositionRequestSerializer,
+        responses=describe_responses(204),
+    )
+    def put(self, request: Request, book_id: UUID) -> Response:
+        caller = get_caller(request)
+        body = validate_input(PositionRequestSerializer, request.data)
+        member_id = body.pop("member_id")
+        services.change_position(
+            caller=caller, member_id=member_id, book_id=book_id, change=PositionChange(**body)
+        )
         return Response(status=204)
 
 
@@ -57,11 +75,11 @@ class LogDetailView(APIView):
 
     @extend_schema(
         operation_id="delete_reading_log",
-        parameters=[LogDeleteQuerySerializer],
+        parameters=[MemberQuerySerializer],
         responses=describe_responses(204),
     )
     def delete(self, request: Request, log_id: UUID) -> Response:
         caller = get_caller(request)
-        query = validate_input(LogDeleteQuerySerializer, request.query_params)
+        query = validate_input(MemberQuerySerializer, request.query_params)
         services.delete_reading_log(caller=caller, log_id=log_id, **query)
         return Response(status=204)

@@ -5,7 +5,7 @@ from dataclasses import astuple, dataclass
 from django.core import signing
 
 # Changing the salt invalidates all cursors. Do so when `Cursor` or the order of tables changes.
-SIGNING_SALT = "sync.cursor.v1"
+SIGNING_SALT = "sync.cursor.v2"
 
 
 @dataclass(frozen=True)

@@ -6,20 +6,29 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from core.errors import FieldErrorCode, ValidationFailedError
+from families.models import Member
 from families.writes import FamilyWrite
 from sync.models import TableName, Tombstone
 
 
-def delete_rows(*, write: FamilyWrite, table: TableName, rows: QuerySet[Any]) -> None:
+def delete_rows(
+    *, write: FamilyWrite, table: TableName, rows: QuerySet[Any], private_to: Member | None = None
+) -> None:
     tombstones = [
-        Tombstone(family=write.family, revision=write.revision, table=table, row_id=str(row_id))
+        Tombstone(
+            family=write.family,
+            revision=write.revision,
+            table=table,
+            row_id=str(row_id),
+            private_to=private_to,
+        )
         for row_id in rows.values_list("id", flat=True)
     ]
     Tombstone.objects.bulk_create(tombstones, batch_size=1_000)
     rows.delete()
 
 
-def has_tombstone(*, write: FamilyWrite, table: TableName, row_id: UUID) -> bool:
+def has_tombstone(*, write: FamilyWrite, table: TableName, row_id: UUID | str) -> bool:
     return Tombstone.objects.filter(family=write.family, table=table, row_id=str(row_id)).exists()
 
 

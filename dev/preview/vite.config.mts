@@ -24,6 +24,8 @@ export default defineConfig(({ mode }) => ({
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
+    // Vite's default includes `jsnext:main`, which gives moment and its locales separate instances.
+    mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions }, plugins: [createWorkletsPlugin()] },

@@ -137,7 +137,7 @@ export function ScreenFrame({
       keyboardVerticalOffset={keyboardOffset}
       style={styles.screen}
     >
-      {backdrop && (
+      {backdrop && !isCollapsed && (
         <View aria-hidden style={styles.backdrop}>
           {backdrop}
         </View>

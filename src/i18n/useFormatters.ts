@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
-// The file that locales register with. Some bundlers resolve `moment` to a second copy.
-import moment, { type Moment } from 'moment/moment';
+import moment, { type Moment } from 'moment';
 import 'moment/locale/zh-cn';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -2,10 +2,9 @@
 
 import codecs
 import re
-import zlib
 from html.parser import HTMLParser
 from typing import IO
-from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
+from zipfile import ZipFile
 
 from core.errors import FieldErrorCode, ValidationFailedError
 
@@ -106,21 +105,17 @@ def parse_text_nodes(markup: str) -> list[str]:
 
 
 def _read_documents(epub: IO[bytes]) -> list[bytes]:
-    try:
-        with ZipFile(epub) as archive:
-            members = [
-                member
-                for member in archive.infolist()
-                if member.filename.lower().endswith(DOCUMENT_SUFFIXES)
-                and member.compress_type in (ZIP_STORED, ZIP_DEFLATED)
-            ]
-            if sum(member.file_size for member in members) > MAX_MARKUP_BYTES:
-                raise ValidationFailedError({"file": FieldErrorCode.TOO_LONG})
-            # The size argument bounds the inflation of a member that understates `file_size`.
-            return [archive.open(member).read(member.file_size) for member in members]
-    # `zipfile` raises `RuntimeError` for an encrypted member and `ValueError` for a bad offset.
-    except (BadZipFile, EOFError, OSError, RuntimeError, ValueError, zlib.error):
-        raise ValidationFailedError({"file": FieldErrorCode.INVALID}) from None
+    """The upload has checked that the archive is intact."""
+    with ZipFile(epub) as archive:
+        members = [
+            member
+            for member in archive.infolist()
+            if member.filename.lower().endswith(DOCUMENT_SUFFIXES)
+        ]
+        if sum(member.file_size for member in members) > MAX_MARKUP_BYTES:
+            raise ValidationFailedError({"file": FieldErrorCode.TOO_LONG})
+        # The size argument bounds the inflation of a member that understates `file_size`.
+        return [archive.open(member).read(member.file_size) for member in members]
 
 
 def _decode_document(document: bytes) -> str:

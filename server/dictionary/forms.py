@@ -39,7 +39,7 @@ def remove_accents(form: str) -> str:
 
 def find_english_forms(text: str) -> set[str]:
     """Each word, open, closed and in parts if hyphenated, with and without an ending like `'s`."""
-    forms = set()
+    forms: set[str] = set()
     for word in {word.lower() for word in LATIN_WORD.findall(text)}:
         forms.update((word, word.replace("-", ""), word.replace("-", " "), *word.split("-")))
     return forms | {form.rsplit("'", 1)[0] for form in forms}

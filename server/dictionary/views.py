@@ -14,6 +14,7 @@ from dictionary.offline_file import encode_offline_file
 from dictionary.selectors import get_entries_by_form, get_entries_for_texts
 from dictionary.serializers import DictionaryLookupRequestSerializer, DictionaryLookupSerializer
 from families.authorization import get_caller
+from files.selectors import get_epub_file_for_member
 
 BINARY_MEDIA_TYPE = "application/octet-stream"
 
@@ -37,8 +38,6 @@ class FileDictionaryView(APIView):
     )
     def get(self, request: Request, file_id: UUID) -> HttpResponse:
         """The entries for the words of one EPUB, in the format of `docs/dictionary.md`."""
-        from files.selectors import get_epub_file_for_member
-
         file = get_epub_file_for_member(member=get_caller(request), file_id=file_id)
         with file.open_content() as content:
             texts = extract_texts(content)

@@ -11,6 +11,12 @@ export type ReadingState = Schemas['ReadingState'];
 export type ReadingStatus = Schemas['ReadingStatus'];
 export type BookCompletion = Schemas['BookCompletion'];
 export type ReadingLog = Schemas['ReadingLog'];
+export type EpubFile = Schemas['EpubFile'];
+export type AudioTrack = Schemas['AudioTrack'];
+export type Review = Schemas['Review'];
+export type Excerpt = Schemas['Excerpt'];
+export type VocabWord = Schemas['VocabWord'];
+export type WordReview = Schemas['WordReview'];
 
 export type SyncPage = Schemas['SyncPage'];
 export type TableName = Schemas['TableName'];

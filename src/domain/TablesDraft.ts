@@ -19,6 +19,11 @@ export class TablesDraft {
     return changedRow ?? this.base[name].get(id);
   }
 
+  getRows<Name extends TableName>(name: Name): Row<Name>[] {
+    const ids = new Set([...this.base[name].keys(), ...this.getChanges(name).keys()]);
+    return [...ids].flatMap((id) => this.getRow(name, id) ?? []);
+  }
+
   getRowsForBook<Name extends BookTableName>(name: Name, bookId: string): Row<Name>[] {
     const changes = this.getChanges(name);
     const baseTable: Table<Name> = this.base[name];

@@ -19,6 +19,7 @@ export function createBook(
     page_count: request.page_count ?? null,
     has_paper_copy: request.has_paper_copy ?? false,
     is_archived: false,
+    cover_id: null,
     added_by_id: request.member_id,
     created_at: createdAt,
   });

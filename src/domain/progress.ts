@@ -1,4 +1,5 @@
 import type { Book, ReadingLog, ReadingState } from '../api/types';
+import { isPositionLater } from './position';
 import { getStateId } from './readingState';
 import type { TablesDraft } from './TablesDraft';
 
@@ -27,17 +28,24 @@ export function getCurrentLogs(draft: TablesDraft, state: ReadingState): Reading
     .sort(compareLogsLatestFirst);
 }
 
-/** Derives `progress_pct` and `last_read_on` of one member's state from their logs. */
+function getUnfinishedProgress(state: ReadingState, logs: ReadingLog[], book: Book): number {
+  for (const log of logs) {
+    if (isPositionLater(state, log)) break;
+    const percentage = getLogPercentage(log, book);
+    if (percentage !== null && percentage < 100) return percentage;
+  }
+  return state.position_pct ?? 0;
+}
+
+/** Derives `progress_pct` and `last_read_on` of one member's state from its logs and position. */
 export function deriveProgress(draft: TablesDraft, memberId: string, book: Book): void {
   const state = draft.getRow('reading_states', getStateId(memberId, book.id));
   if (!state) return;
   const logs = getCurrentLogs(draft, state);
-  const latestPercentage = logs
-    .map((log) => getLogPercentage(log, book))
-    .find((percentage) => percentage !== null && percentage < 100);
+  const dates = [logs[0]?.date, state.position_date].filter(Boolean).sort();
   draft.putRow('reading_states', {
     ...state,
-    progress_pct: state.status === 'finished' ? 100 : (latestPercentage ?? 0),
-    last_read_on: logs[0]?.date ?? null,
+    progress_pct: state.status === 'finished' ? 100 : getUnfinishedProgress(state, logs, book),
+    last_read_on: dates.pop() ?? null,
   });
 }

@@ -1,4 +1,5 @@
 import type { Book, ReadingLog, Schemas } from '../api/types';
+import { applyPositionChange, isPositionLater, type PositionChange } from './position';
 import { deriveProgress, getCurrentLogs, getLogPercentage } from './progress';
 import { applyStatusChange, getDraftState, type StatusChange } from './readingState';
 import type { TablesDraft } from './TablesDraft';
@@ -12,12 +13,21 @@ export function changeStatus(draft: TablesDraft, bookId: string, change: StatusC
   deriveProgress(draft, change.member_id, book);
 }
 
+export function setPosition(draft: TablesDraft, bookId: string, change: PositionChange): void {
+  const book = draft.getRow('books', bookId);
+  const state = getDraftState(draft, change.member_id, bookId);
+  if (!book || change.read_index !== state.read_index) return;
+  draft.putRow('reading_states', applyPositionChange(state, change));
+  deriveProgress(draft, change.member_id, book);
+}
+
 function doesLogFinishBook(draft: TablesDraft, book: Book, log: ReadingLog): boolean {
   const state = getDraftState(draft, log.member_id, book.id);
   const latestLog = getCurrentLogs(draft, state).find(
     (candidate) => getLogPercentage(candidate, book) !== null,
   );
-  return latestLog?.id === log.id && (getLogPercentage(log, book) ?? 0) >= 100;
+  const isLatest = latestLog?.id === log.id && !isPositionLater(state, log);
+  return isLatest && (getLogPercentage(log, book) ?? 0) >= 100;
 }
 
 function changeStatusForLog(

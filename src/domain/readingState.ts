@@ -1,4 +1,5 @@
 import type { ReadingState, Schemas } from '../api/types';
+import { EMPTY_POSITION } from './position';
 import type { Tables } from './tables';
 import type { TablesDraft } from './TablesDraft';
 
@@ -21,6 +22,7 @@ function createInitialState(memberId: string, bookId: string): ReadingState {
     started_at: null,
     finished_at: null,
     status_updated_at: new Date(0).toISOString(),
+    ...EMPTY_POSITION,
   };
 }
 
@@ -57,7 +59,7 @@ export function applyStatusChange(draft: TablesDraft, bookId: string, change: St
 
   if (change.read_index > previous.read_index) {
     createMissingCompletion(draft, previous, change.date);
-    previous = { ...previous, started_at: null, finished_at: null };
+    previous = { ...previous, ...EMPTY_POSITION, started_at: null, finished_at: null };
   }
   const state: ReadingState = {
     ...previous,

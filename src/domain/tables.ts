@@ -9,9 +9,15 @@ export const EMPTY_TABLES: Tables = {
   families: new Map(),
   members: new Map(),
   books: new Map(),
+  epub_files: new Map(),
+  audio_tracks: new Map(),
   reading_states: new Map(),
   book_completions: new Map(),
   reading_logs: new Map(),
+  reviews: new Map(),
+  excerpts: new Map(),
+  vocab_words: new Map(),
+  word_reviews: new Map(),
 };
 
 export const TABLE_NAMES = Object.keys(EMPTY_TABLES) as TableName[];

@@ -4,29 +4,20 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { AddBookScreen } from '../screens/AddBookScreen';
-import { BookDetailScreen } from '../screens/BookDetailScreen';
-import { EditBookScreen } from '../screens/EditBookScreen';
 import { FamilySetupScreen } from '../screens/FamilySetupScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
-import { UnsyncedChangesScreen } from '../screens/UnsyncedChangesScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useSession } from '../state/appServices';
 import type { EngineStore } from '../sync/engineStore';
 import { SyncEngineContext } from '../sync/hooks';
 import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
-import type { RootStackParamList } from './routes';
-import { TabNavigator } from './TabNavigator';
-
-const Stack = createNativeStackNavigator<RootStackParamList>();
-
-const screenOptions = { headerShown: false };
+import { FamilyNavigator } from './FamilyNavigator';
+import { screenOptions, Stack } from './stack';
 
 const expiredSessionState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
@@ -77,13 +68,7 @@ export function RootNavigator({ engineStore }: { engineStore: EngineStore }): Re
   return (
     <SyncEngineContext key={engine.memberId} value={engine}>
       <NavigationContainer theme={theme}>
-        <Stack.Navigator screenOptions={screenOptions}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
-          <Stack.Screen name="AddBook" component={AddBookScreen} />
-          <Stack.Screen name="EditBook" component={EditBookScreen} />
-          <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
-        </Stack.Navigator>
+        <FamilyNavigator />
       </NavigationContainer>
     </SyncEngineContext>
   );

@@ -2,11 +2,16 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Book } from '../api/types';
+
 /** What was typed on Sign in or Sign up before switching to the other. */
 export interface AuthDraft {
   email: string;
   serverUrl: string;
 }
+
+/** What a scan or a catalog search knows about a book, to pre-fill the form. */
+export type BookDraft = Partial<Pick<Book, 'title' | 'authors' | 'isbn' | 'page_count'>>;
 
 export type TabParamList = {
   Bookshelf: undefined;
@@ -23,6 +28,19 @@ export type RootStackParamList = {
   BookDetail: { bookId: string };
   AddBook: undefined;
   EditBook: { bookId: string };
+  AddBookByHand: { draft?: BookDraft } | undefined;
+  ScanBook: undefined;
+  BookFiles: { bookId: string };
+  Downloads: undefined;
+  ReviewEditor: { bookId: string };
+  ExcerptEditor: { bookId: string; excerptId?: string };
+  PublicItems: undefined;
+  Reader: { bookId: string; location?: { cfi: string; fileId: string | null } };
+  WordList: { bookId?: string } | undefined;
+  WordDetail: { wordId: string };
+  WordReview: { bookId?: string } | undefined;
+  AudioPlayer: { bookId: string; trackId?: string };
+  RecordNarration: { bookId: string };
   UnsyncedChanges: undefined;
 };
 

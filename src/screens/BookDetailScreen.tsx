@@ -1,10 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReadingLog } from '../api/types';
-import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { ListScreen } from '../components/ListScreen';
 import { Text } from '../components/Text';
@@ -16,12 +14,12 @@ import { BookDescription } from '../features/books/BookDescription';
 import { BookHeader } from '../features/books/BookHeader';
 import { BookMenu } from '../features/books/BookMenu';
 import { MissingBook } from '../features/books/MissingBook';
+import { BookFilesCard } from '../features/files/BookFilesCard';
+import { BookActions } from '../features/reading/BookActions';
 import { EmptyLogs } from '../features/reading/EmptyLogs';
 import { LogEditor } from '../features/reading/LogEditor';
 import { LogRow } from '../features/reading/LogRow';
-import { LogSessionSheet } from '../features/reading/LogSessionSheet';
 import { MemberStatuses } from '../features/reading/MemberStatuses';
-import { ProgressCard } from '../features/reading/ProgressCard';
 import { StatusPicker } from '../features/reading/StatusPicker';
 import { useLogEntries } from '../features/reading/useLogEntries';
 import { SyncBanner } from '../features/sync/SyncBanner';
@@ -43,7 +41,6 @@ export function BookDetailScreen({
   const member = useCurrentMember();
   const entries = useLogEntries(bookId);
   const menu = useSheet();
-  const logSheet = useSheet();
   const logEditor = useSheet<ReadingLog>();
   const book = tables.books.get(bookId);
 
@@ -85,15 +82,9 @@ export function BookDetailScreen({
         <BookHeader book={book} />
         <SyncBanner />
         <StatusPicker state={state} />
-        <ProgressCard book={book} state={state}>
-          <Button
-            size="medium"
-            icon={Timer}
-            label={t('reading.session.title')}
-            onPress={() => logSheet.open(true)}
-          />
-        </ProgressCard>
+        <BookActions book={book} state={state} />
         <MemberStatuses bookId={bookId} />
+        <BookFilesCard book={book} />
         {book.description !== '' && <BookDescription description={book.description} />}
         <Text role="heading" variant="caption" color="textSecondary" style={styles.logsCaption}>
           {t('reading.logs.title')}
@@ -101,7 +92,6 @@ export function BookDetailScreen({
       </ListScreen>
       <BookMenu book={book} menu={menu} />
       <LogEditor book={book} editor={logEditor} />
-      {logSheet.value && <LogSessionSheet {...logSheet.sheetProps} book={book} />}
     </>
   );
 }

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListGroup } from '../components/ListGroup';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
 import { InviteCard } from '../features/family/InviteCard';
 import { MemberList } from '../features/family/MemberList';
+import { DownloadsRow } from '../features/files/DownloadsRow';
 import { AccountCard } from '../features/profile/AccountCard';
 import { AccountGroup } from '../features/profile/AccountGroup';
 import { SettingsGroup } from '../features/profile/SettingsGroup';
+import { PublicItemsRow } from '../features/reviews/PublicItemsRow';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import { useSession } from '../state/appServices';
 import { useCurrentMember, useFamily, useSyncEngine } from '../sync/hooks';
@@ -42,6 +45,10 @@ export function ProfileScreen(): ReactElement | null {
             <Skeleton height={132} radius={radii.group} />
           </>
         )}
+        <ListGroup caption={t('profile.libraryCaption')}>
+          <DownloadsRow />
+          <PublicItemsRow />
+        </ListGroup>
         <SettingsGroup />
         <AccountGroup serverUrl={session.serverUrl} />
       </View>

@@ -7,7 +7,14 @@ import { TablesDraft } from '../domain/TablesDraft';
 import { TableCache } from './TableCache';
 
 /** What the Bookshelf needs. These tables load and show before the others. */
-const SHELF_TABLE_NAMES: TableName[] = ['families', 'members', 'books', 'reading_states'];
+const SHELF_TABLE_NAMES: TableName[] = [
+  'families',
+  'members',
+  'books',
+  'epub_files',
+  'audio_tracks',
+  'reading_states',
+];
 const HISTORY_TABLE_NAMES = TABLE_NAMES.filter((name) => !SHELF_TABLE_NAMES.includes(name));
 
 export interface Snapshot {

@@ -5,7 +5,12 @@ import { ApiError, hasErrorCode, UnreachableError } from '../api/errors';
 import type { Device } from '../device/types';
 import { ConfirmedData, MemberMismatchError, type Snapshot } from './ConfirmedData';
 import { countErrorReply, flushWriteQueue } from './flushWriteQueue';
-import { applyQueuedWrites, findDependentWrites, type QueuedWrite } from './queuedWrite';
+import {
+  applyQueuedWrites,
+  findDependentWrites,
+  findSupersededWrites,
+  type QueuedWrite,
+} from './queuedWrite';
 import { createMemberStorage, createScopedStorage } from './scopedStorage';
 import { SyncScheduler, type CycleResult } from './SyncScheduler';
 import { WriteQueue } from './WriteQueue';
@@ -106,7 +111,9 @@ export class SyncEngine {
 
   /** Resolves once `write` is persisted. Rejects, with nothing changed, if storage fails. */
   async enqueueWrite(write: Write): Promise<void> {
+    const supersededWrites = findSupersededWrites(this.queue.getWrites(), write);
     await this.queue.appendWrite(write, this.options.device.clock.getNow().toISOString());
+    await this.queue.removeWrites(supersededWrites);
     this.scheduler.requestCycle();
   }
 

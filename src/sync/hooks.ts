@@ -1,14 +1,14 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Family, Member, TableName } from '../api/types';
+import type { Family, Member } from '../api/types';
 import { sortMembers } from '../domain/members';
 import { useDevice } from '../state/appServices';
 import type { WriteContext } from './actions/writeContext';
 import type { Snapshot } from './ConfirmedData';
 import { indexUnsyncedWrites, type QueuedWrite } from './queuedWrite';
 import type { SyncEngine, SyncStatus } from './SyncEngine';
-import { getEntityKey } from './writes/types';
+import { getEntityKey, type EntityType } from './writes/types';
 
 export const SyncEngineContext = createContext<SyncEngine | null>(null);
 
@@ -69,13 +69,13 @@ export function useUnsyncedWrites(): QueuedWrite[] {
 
 /** Returns a look-up from a row to its failed or pending write. */
 export function useUnsyncedWriteLookup(): (
-  table: TableName,
+  type: EntityType,
   id: string,
 ) => QueuedWrite | undefined {
   const writes = useQueuedWrites();
   return useMemo(() => {
     const index = indexUnsyncedWrites(writes);
-    return (table, id) => index.get(getEntityKey(table, id));
+    return (type, id) => index.get(getEntityKey(type, id));
   }, [writes]);
 }
 

@@ -19,8 +19,13 @@ export interface QueuedWrite {
   errorCount: number;
 }
 
-/** Returns the first pending write that no failed write to its entity or a parent blocks. */
+/** Returns an urgent write, or else the first that no failed write to its entity or a parent blocks. */
 export function findNextWrite(queue: readonly QueuedWrite[]): QueuedWrite | undefined {
+  const urgent = queue.find(
+    ({ status, write }) => status === 'pending' && getHandler(write).isUrgent,
+  );
+  if (urgent) return urgent;
+
   const blockedKeys = new Set<EntityKey>();
   for (const queued of queue) {
     if (queued.status === 'sent') continue;
@@ -41,6 +46,18 @@ export function findDependentWrites(
   const [targetKey] = getEntityKeys(target.write);
   return queue.filter(
     ({ sequence, write }) => sequence > target.sequence && getEntityKeys(write).includes(targetKey),
+  );
+}
+
+/** Returns the unsent writes that `write` replaces. */
+export function findSupersededWrites(queue: readonly QueuedWrite[], write: Write): QueuedWrite[] {
+  const { getCoalescingKey } = getHandler(write);
+  if (!getCoalescingKey) return [];
+  return queue.filter(
+    (queued) =>
+      queued.status !== 'sent' &&
+      queued.write.type === write.type &&
+      getCoalescingKey(queued.write) === getCoalescingKey(write),
   );
 }
 

@@ -1,6 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import type { Book, Member, ReadingLog, ReadingState } from '../../api/types';
+import type {
+  Book,
+  Excerpt,
+  Member,
+  ReadingLog,
+  ReadingState,
+  Review,
+  VocabWord,
+} from '../../api/types';
 import type { Tables } from '../../domain/tables';
 import { sync } from '../../i18n/en/sync';
 import { getApiErrorText } from '../../i18n/errorText';
@@ -11,7 +19,10 @@ import type { Write } from '../../sync/writes/registry';
 
 type FieldName = keyof typeof sync.fields;
 type DescribedFields = Partial<
-  Pick<Book & Member & ReadingLog & Pick<ReadingState, 'status'>, FieldName>
+  Pick<
+    Book & Member & ReadingLog & Review & Excerpt & VocabWord & Pick<ReadingState, 'status'>,
+    FieldName
+  >
 >;
 
 export interface WriteDetail {
@@ -23,16 +34,30 @@ function isFieldName(name: string): name is FieldName {
   return name in sync.fields;
 }
 
-/** Returns the title of the book, or the name of the member, that `write` changes. */
+/** Returns the book's title, the member's name or the word that `write` changes. */
 export function getWriteSubject(t: TFunction, tables: Tables, write: Write): string {
-  if (write.type === 'update_member') {
-    return tables.members.get(write.memberId)?.display_name ?? t('common.you');
+  const getBookTitle = (id: string): string =>
+    tables.books.get(id)?.title ?? t('sync.writes.removedBook');
+
+  switch (write.type) {
+    case 'update_member':
+    case 'delete_avatar':
+      return tables.members.get(write.memberId)?.display_name ?? t('common.you');
+    case 'create_book':
+      return write.body.title;
+    case 'create_log':
+    case 'create_excerpt':
+      return getBookTitle(write.body.book_id);
+    case 'save_word':
+    case 'update_word':
+      return write.body.headword;
+    case 'delete_word':
+      return write.key.headword;
+    case 'review_word':
+      return tables.vocab_words.get(write.body.word_id)?.headword ?? t('sync.writes.removedWord');
+    default:
+      return getBookTitle(write.bookId);
   }
-  if (write.type === 'create_book') {
-    return write.body.title;
-  }
-  const bookId = write.type === 'create_log' ? write.body.book_id : write.bookId;
-  return tables.books.get(bookId)?.title ?? t('sync.writes.removedBook');
 }
 
 /** Returns the text of each field of `fields`: undefined when absent, empty when cleared. */
@@ -72,19 +97,24 @@ function formatFields(
     ),
     pages_to: formatField(fields.pages_to),
     progress_pct: formatField(fields.progress_pct, (percent) => `${percent}%`),
+    rating: formatField(fields.rating, (rating) => `${rating}/5`),
+    text: fields.text,
+    location: fields.location,
+    context: fields.context,
   };
 }
 
 /** Lists what the member entered. An edit also lists the fields that it clears. */
 export function getWriteDetails(t: TFunction, formatters: Formatters, write: Write): WriteDetail[] {
-  if (write.type === 'delete_log') {
+  if (!('body' in write)) {
     return [];
   }
-  const isCreate = write.type === 'create_book' || write.type === 'create_log';
+  const isEdit = write.type.startsWith('update_');
+  const fields = write.body as DescribedFields;
   const details: WriteDetail[] = [];
-  for (const [name, text] of Object.entries(formatFields(t, formatters, write.body))) {
+  for (const [name, text] of Object.entries(formatFields(t, formatters, fields))) {
     // A new book's title is already the subject.
-    const isOmitted = text === undefined || (isCreate && (text === '' || name === 'title'));
+    const isOmitted = text === undefined || (!isEdit && (text === '' || name === 'title'));
     if (isFieldName(name) && !isOmitted) {
       details.push({ label: t(`sync.fields.${name}`), value: text || t('sync.values.empty') });
     }

@@ -14,6 +14,7 @@ export const profile = {
     tooMany: 'You can have up to {{max}} interests.',
     tooLong: 'Use {{max}} characters or fewer.',
   },
+  libraryCaption: 'Library',
   settings: {
     caption: 'Settings',
     system: 'System',

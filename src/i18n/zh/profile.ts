@@ -17,6 +17,7 @@ export const profile: ChineseTranslation<typeof english> = {
     tooMany: '最多可以添加 {{max}} 个兴趣。',
     tooLong: '最多 {{max}} 个字符。',
   },
+  libraryCaption: '书库',
   settings: {
     caption: '设置',
     system: '跟随系统',

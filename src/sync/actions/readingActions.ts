@@ -2,9 +2,12 @@ import type { ReadingLog, ReadingState, ReadingStatus } from '../../api/types';
 import { getLocalDate } from '../../domain/localDate';
 import { getReadingState } from '../../domain/readingState';
 import { getRowsForBook } from '../../domain/tables';
-import { indexUnsyncedWrites, type QueuedWrite } from '../queuedWrite';
-import { getEntityKey } from '../writes/types';
-import { getChangedFields, type WriteContext } from './writeContext';
+import {
+  createTimestampAfter,
+  findFailedWrite,
+  getChangedFields,
+  type WriteContext,
+} from './writeContext';
 
 export type LogFields = Pick<ReadingLog, 'date' | 'seconds' | 'pages_to' | 'progress_pct'>;
 
@@ -12,20 +15,14 @@ function getOwnState({ engine, memberId }: WriteContext, bookId: string): Readin
   return getReadingState(engine.getSnapshot().tables, memberId, bookId);
 }
 
-/**
- * Returns the current time, or just after the latest change that the device has seen to this
- * reading. A change made on a device whose clock is behind still wins over what it replaces.
- */
 function createChangeTimestamp(context: WriteContext, bookId: string): string {
+  const state = getOwnState(context, bookId);
   const logs = getRowsForBook(context.engine.getSnapshot().tables.reading_logs, bookId);
-  const latestSeenMs = logs
-    .filter((log) => log.member_id === context.memberId)
-    .reduce(
-      (latestMs, log) => Math.max(latestMs, Date.parse(log.created_at)),
-      Date.parse(getOwnState(context, bookId).status_updated_at),
-    );
-  const nowMs = context.device.clock.getNow().getTime();
-  return new Date(Math.max(nowMs, latestSeenMs + 1)).toISOString();
+  return createTimestampAfter(context, [
+    state.status_updated_at,
+    state.position_updated_at,
+    ...logs.filter((log) => log.member_id === context.memberId).map((log) => log.created_at),
+  ]);
 }
 
 function enqueueStatusChange(
@@ -90,12 +87,6 @@ export async function addLog(
   return id;
 }
 
-function findFailedWrite({ engine }: WriteContext, log: ReadingLog): QueuedWrite | undefined {
-  const unsyncedWrites = indexUnsyncedWrites(engine.queue.getWrites());
-  const queued = unsyncedWrites.get(getEntityKey('reading_logs', log.id));
-  return queued?.status === 'failed' ? queued : undefined;
-}
-
 /** Editing a refused log also corrects and retries the refused write, which blocks the edit. */
 export async function editLog(
   context: WriteContext,
@@ -115,7 +106,7 @@ export async function editLog(
     },
   });
 
-  const failed = findFailedWrite(context, original);
+  const failed = findFailedWrite(context, 'reading_logs', original.id);
   if (failed?.write.type === 'create_log' || failed?.write.type === 'update_log') {
     const corrected = { ...failed.write, body: { ...failed.write.body, ...changedFields } };
     await context.engine.retryWrite(failed, corrected as typeof failed.write);
@@ -123,7 +114,7 @@ export async function editLog(
 }
 
 export async function removeLog(context: WriteContext, log: ReadingLog): Promise<void> {
-  const failed = findFailedWrite(context, log);
+  const failed = findFailedWrite(context, 'reading_logs', log.id);
   if (failed) await context.engine.discardWrite(failed);
   await context.engine.enqueueWrite({
     type: 'delete_log',

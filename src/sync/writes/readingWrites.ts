@@ -1,13 +1,28 @@
 import type { Schemas } from '../../api/types';
-import { changeStatus, createLog, deleteLog, updateLog } from '../../domain/readingMutations';
+import type { PositionChange } from '../../domain/position';
+import {
+  changeStatus,
+  createLog,
+  deleteLog,
+  setPosition,
+  updateLog,
+} from '../../domain/readingMutations';
 import { getStateId, type StatusChange } from '../../domain/readingState';
 import { getEntityKey, type EntityKey, type WriteHandlers } from './types';
 
 export interface ReadingPayloads {
   change_status: { bookId: string; body: StatusChange };
+  set_position: { bookId: string; body: PositionChange };
   create_log: { body: Schemas['LogCreateRequest'] };
   update_log: { bookId: string; logId: string; body: Schemas['LogUpdateRequest'] };
   delete_log: { bookId: string; logId: string; memberId: string };
+}
+
+function getStateKeys(memberId: string, bookId: string): [EntityKey, EntityKey] {
+  return [
+    getEntityKey('reading_states', getStateId(memberId, bookId)),
+    getEntityKey('books', bookId),
+  ];
 }
 
 function getLogKeys(logId: string, bookId: string): [EntityKey, EntityKey] {
@@ -17,13 +32,19 @@ function getLogKeys(logId: string, bookId: string): [EntityKey, EntityKey] {
 export const READING_HANDLERS: WriteHandlers<ReadingPayloads> = {
   change_status: {
     kind: 'update',
-    getEntityKeys: ({ bookId, body }) => [
-      getEntityKey('reading_states', getStateId(body.member_id, bookId)),
-      getEntityKey('books', bookId),
-    ],
+    getEntityKeys: ({ bookId, body }) => getStateKeys(body.member_id, bookId),
     applyWrite: (draft, { bookId, body }) => changeStatus(draft, bookId, body),
     sendWrite: (client, { bookId, body }) =>
       client.PUT('/books/{book_id}/state', { params: { path: { book_id: bookId } }, body }),
+  },
+  set_position: {
+    kind: 'update',
+    getEntityKeys: ({ bookId, body }) => getStateKeys(body.member_id, bookId),
+    getCoalescingKey: ({ bookId, body }) =>
+      [body.member_id, bookId, body.epub ? 'epub' : 'audio', body.progress_pct === null].join(),
+    applyWrite: (draft, { bookId, body }) => setPosition(draft, bookId, body),
+    sendWrite: (client, { bookId, body }) =>
+      client.PUT('/books/{book_id}/position', { params: { path: { book_id: bookId } }, body }),
   },
   create_log: {
     kind: 'create',

@@ -1,14 +1,25 @@
 import { BOOK_HANDLERS, type BookPayloads } from './bookWrites';
+import { FILE_HANDLERS, type FilePayloads } from './fileWrites';
 import { MEMBER_HANDLERS, type MemberPayloads } from './memberWrites';
 import { READING_HANDLERS, type ReadingPayloads } from './readingWrites';
+import { REVIEW_HANDLERS, type ReviewPayloads } from './reviewWrites';
 import type { EntityKey, WriteHandler, WriteHandlers } from './types';
+import { WORD_HANDLERS, type WordPayloads } from './wordWrites';
 
-type Payloads = MemberPayloads & BookPayloads & ReadingPayloads;
+type Payloads = MemberPayloads &
+  BookPayloads &
+  FilePayloads &
+  ReadingPayloads &
+  ReviewPayloads &
+  WordPayloads;
 
 const HANDLERS: WriteHandlers<Payloads> = {
   ...MEMBER_HANDLERS,
   ...BOOK_HANDLERS,
+  ...FILE_HANDLERS,
   ...READING_HANDLERS,
+  ...REVIEW_HANDLERS,
+  ...WORD_HANDLERS,
 };
 
 export type WriteType = keyof Payloads;

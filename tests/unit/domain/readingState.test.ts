@@ -3,18 +3,22 @@ import {
   changeStatus,
   createLog,
   deleteLog,
+  setPosition,
   updateLog,
 } from '../../../src/domain/readingMutations';
 import { getReadingState } from '../../../src/domain/readingState';
 import { EMPTY_TABLES } from '../../../src/domain/tables';
 import { TablesDraft } from '../../../src/domain/TablesDraft';
-import { cases } from '../../cases/reading-state.json';
+import positionCases from '../../cases/positions.json';
+import stateCases from '../../cases/reading-state.json';
 
+const cases = [...stateCases.cases, ...positionCases.cases];
 const member_id = 'member';
 const book_id = 'book';
 
 const STEP_RUNNERS = {
   change_status: (draft, step) => changeStatus(draft, book_id, { ...step, member_id }),
+  set_position: (draft, step) => setPosition(draft, book_id, { ...step, member_id }),
   create_log: (draft, step) =>
     createLog(draft, { ...step, id: step.log, member_id, book_id, seconds: 600, source: 'manual' }),
   update_log: (draft, { log, fields, changed_at }) =>

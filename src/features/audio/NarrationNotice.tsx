@@ -1,0 +1,3 @@
+export function NarrationNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DownloadsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PublicItemsRow(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { files as english } from '../en/files';
+import type { ChineseTranslation } from '../types';
+
+export const files: ChineseTranslation<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { reviews as english } from '../en/reviews';
+import type { ChineseTranslation } from '../types';
+
+export const reviews: ChineseTranslation<typeof english> = {};

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { AddBookScreen } from '../screens/AddBookScreen';
+import { AddBookByHandScreen } from '../screens/AddBookByHandScreen';
+import { AudioPlayerScreen } from '../screens/AudioPlayerScreen';
+import { BookDetailScreen } from '../screens/BookDetailScreen';
+import { BookFilesScreen } from '../screens/BookFilesScreen';
+import { DownloadsScreen } from '../screens/DownloadsScreen';
+import { EditBookScreen } from '../screens/EditBookScreen';
+import { ExcerptEditorScreen } from '../screens/ExcerptEditorScreen';
+import { PublicItemsScreen } from '../screens/PublicItemsScreen';
+import { ReaderScreen } from '../screens/ReaderScreen';
+import { RecordNarrationScreen } from '../screens/RecordNarrationScreen';
+import { ReviewEditorScreen } from '../screens/ReviewEditorScreen';
+import { ScanBookScreen } from '../screens/ScanBookScreen';
+import { UnsyncedChangesScreen } from '../screens/UnsyncedChangesScreen';
+import { WordDetailScreen } from '../screens/WordDetailScreen';
+import { WordListScreen } from '../screens/WordListScreen';
+import { WordReviewScreen } from '../screens/WordReviewScreen';
+import { screenOptions, Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+/** The screens of a signed-in member of a family. */
+export function FamilyNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+      <Stack.Screen name="AddBook" component={AddBookScreen} />
+      <Stack.Screen name="EditBook" component={EditBookScreen} />
+      <Stack.Screen name="AddBookByHand" component={AddBookByHandScreen} />
+      <Stack.Screen name="ScanBook" component={ScanBookScreen} />
+      <Stack.Screen name="BookFiles" component={BookFilesScreen} />
+      <Stack.Screen name="Downloads" component={DownloadsScreen} />
+      <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
+      <Stack.Screen name="ExcerptEditor" component={ExcerptEditorScreen} />
+      <Stack.Screen name="PublicItems" component={PublicItemsScreen} />
+      <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="WordList" component={WordListScreen} />
+      <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+      <Stack.Screen name="WordReview" component={WordReviewScreen} />
+      <Stack.Screen
+        name="AudioPlayer"
+        component={AudioPlayerScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="RecordNarration" component={RecordNarrationScreen} />
+      <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { RootStackParamList } from './routes';
+
+export const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export const screenOptions = { headerShown: false };

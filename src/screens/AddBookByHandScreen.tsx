@@ -1,0 +1,3 @@
+export function AddBookByHandScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AudioPlayerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookFilesScreen(): null {
+  return null;
+}

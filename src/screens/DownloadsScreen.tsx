@@ -1,0 +1,3 @@
+export function DownloadsScreen(): null {
+  return null;
+}

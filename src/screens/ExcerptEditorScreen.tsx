@@ -1,0 +1,3 @@
+export function ExcerptEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PublicItemsScreen(): null {
+  return null;
+}

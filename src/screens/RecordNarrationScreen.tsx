@@ -1,0 +1,3 @@
+export function RecordNarrationScreen(): null {
+  return null;
+}

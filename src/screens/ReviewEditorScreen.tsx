@@ -1,0 +1,3 @@
+export function ReviewEditorScreen(): null {
+  return null;
+}

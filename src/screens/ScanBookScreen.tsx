@@ -1,0 +1,3 @@
+export function ScanBookScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WordDetailScreen(): null {
+  return null;
+}

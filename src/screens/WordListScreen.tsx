@@ -1,0 +1,3 @@
+export function WordListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WordReviewScreen(): null {
+  return null;
+}

@@ -12,6 +12,7 @@ import {
   type QueuedWrite,
 } from './queuedWrite';
 import { createMemberStorage, createScopedStorage } from './scopedStorage';
+import { SessionRecorder } from './sessions/SessionRecorder';
 import { SyncScheduler, type CycleResult } from './SyncScheduler';
 import { WriteQueue } from './WriteQueue';
 import type { Write } from './writes/registry';
@@ -49,6 +50,7 @@ export class SyncEngine {
   readonly memberId: string;
   readonly queue: WriteQueue;
   readonly confirmedData: ConfirmedData;
+  readonly sessionRecorder: SessionRecorder;
 
   private readonly options: SyncEngineOptions;
   private readonly scheduler: SyncScheduler;
@@ -70,6 +72,11 @@ export class SyncEngine {
       storage: createScopedStorage(storage, 'cache'),
       signal: this.abortController.signal,
     });
+    this.sessionRecorder = new SessionRecorder(
+      this,
+      device,
+      createScopedStorage(storage, 'sessions'),
+    );
     this.scheduler = new SyncScheduler({
       device,
       runCycle: () => this.runCycle(),
@@ -82,6 +89,7 @@ export class SyncEngine {
     const loading = this.queue
       .loadWrites()
       .then(() => this.confirmedData.loadCache())
+      .then(() => this.sessionRecorder.recoverSessions())
       .catch((error: unknown) => this.handleError(error));
     this.scheduler.startScheduling(loading);
     return loading;

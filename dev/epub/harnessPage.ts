@@ -13,6 +13,8 @@ export interface HarnessOptions extends Partial<Pick<OpenOptions, 'target' | 'hi
   /** Parsed from `bookUrl` when omitted. */
   book?: EpubBook;
   settings?: Partial<OpenOptions['settings']>;
+  /** Of the reader page, in CSS pixels. The default fills the window. */
+  size?: { width: number; height: number };
 }
 
 /** Reads like the phone's file API: one asynchronous call that returns base64. */
@@ -33,6 +35,9 @@ export class ReaderHarness {
   /** Resolves once the first page is shown. */
   async open(options: HarnessOptions): Promise<void> {
     const source = createHttpSource(options);
+    const { size } = options;
+    this.iframe.style.cssText = `position: fixed; left: 0; top: 0; border: 0;
+      width: ${size ? `${size.width}px` : '100%'}; height: ${size ? `${size.height}px` : '100%'}`;
     this.host = new ReaderHost({
       book: options.book ?? (await parseEpub(source)),
       source,
@@ -49,16 +54,11 @@ export class ReaderHarness {
   /** Loads the reader page afresh, as the app does when the WebView's process dies. */
   loadPage(): void {
     this.iframe.remove();
-    this.iframe.style.cssText = 'position: fixed; inset: 0; width: 100%; height: 100%; border: 0';
     this.iframe.srcdoc = READER_HTML;
     document.body.append(this.iframe);
-    this.probe.recordShadowRoots();
-    // A same-origin document replaces the initial blank one in the same window object.
-    Object.assign(this.iframe.contentWindow!, {
-      ReactNativeWebView: {
-        postMessage: (message: string) => queueMicrotask(() => this.host.handleMessage(message)),
-      },
-    });
+    // Chromium keeps the initial window object for the page; WebKit replaces it.
+    this.injectBridge();
+    this.iframe.onload = () => this.injectBridge();
   }
 
   /** Turns pages until the reader reports the end. Returns how many turns that took. */
@@ -84,6 +84,15 @@ export class ReaderHarness {
       });
       action();
     });
+  }
+
+  private injectBridge(): void {
+    const pageWindow = this.iframe.contentWindow!;
+    if ('ReactNativeWebView' in pageWindow) return;
+    this.probe.recordShadowRoots();
+    const postMessage = (message: string): void =>
+      queueMicrotask(() => this.host.handleMessage(message));
+    Object.assign(pageWindow, { ReactNativeWebView: { postMessage } });
   }
 }
 

@@ -33,12 +33,15 @@ async function checkSpineItem(page: Page, book: EpubBook, spineIndex: number): P
     return {
       spineIndex: location.spineIndex,
       itemCount: probe.getVisibleWords().length + probe.getVisibleElements('img, svg').length,
+      hasContent: probe
+        .getDocuments()
+        .some(({ body }) => body.textContent.trim() || body.querySelector('img, svg')),
       hasParserError: probe.getDocuments().some((doc) => doc.querySelector('parsererror')),
     };
   }, href);
   if (shown.spineIndex !== spineIndex) return [`${href} opened spineIndex ${shown.spineIndex}`];
   if (shown.hasParserError) return [`${href} shows a parser error`];
-  return shown.itemCount === 0 ? [`${href} shows a blank page`] : [];
+  return shown.hasContent && shown.itemCount === 0 ? [`${href} shows a blank page`] : [];
 }
 
 /** Pages from the start to the end, and returns what went wrong on the way. */

@@ -31,6 +31,7 @@ export class PagedView implements View {
   readonly frames: Frame[] = [];
   anchor!: Anchor;
   private pageIndex = 0;
+  private firstPageIndex = 0;
   private pageCount = 1;
   private animationId = 0;
   private isMoving = false;
@@ -69,8 +70,12 @@ export class PagedView implements View {
   show(anchor: Anchor): void {
     this.anchor = anchor;
     this.pageCount = this.countPages();
-    const box = anchor.offset > 0 ? findNearestBox(this.frame.textIndex, anchor.offset) : null;
-    this.pageIndex = clamp(box ? this.getPageIndex(box.rect) : 0, 0, this.pageCount - 1);
+    // Spacing before a heading that forces a page break leaves the first page empty.
+    this.firstPageIndex = Math.min(this.findPageOf(0), MAX_BLANK_PAGE_COUNT);
+    this.pageIndex = Math.max(
+      anchor.offset > 0 ? this.findPageOf(anchor.offset) : 0,
+      this.firstPageIndex,
+    );
     this.scrollToPage(false);
   }
 
@@ -79,7 +84,7 @@ export class PagedView implements View {
   }
 
   isAtEdge(direction: TurnDirection): boolean {
-    return this.pageIndex === (direction === 'next' ? this.pageCount - 1 : 0);
+    return this.pageIndex === (direction === 'next' ? this.pageCount - 1 : this.firstPageIndex);
   }
 
   getVisibleSpan(): TextSpan {
@@ -136,7 +141,7 @@ export class PagedView implements View {
     if (!isConnected || this.isMoving) return;
     if (Math.abs(containerPosition - this.getScrollPosition()) < 2) return;
     const pageIndex = Math.round(Math.abs(containerPosition) / size) - 1;
-    this.goToPage(clamp(pageIndex, 0, this.pageCount - 1));
+    this.goToPage(clamp(pageIndex, this.firstPageIndex, this.pageCount - 1));
     this.context.onChanged(this, 'scroll');
   }
 
@@ -149,8 +154,13 @@ export class PagedView implements View {
     return Math.floor((x + inset) / size);
   }
 
+  private findPageOf(offset: number): number {
+    const box = findNearestBox(this.frame.textIndex, offset);
+    return clamp(box ? this.getPageIndex(box.rect) : 0, 0, this.pageCount - 1);
+  }
+
   private findPageStart(pageIndex: number): number {
-    if (pageIndex === 0) return 0;
+    if (pageIndex <= this.firstPageIndex) return 0;
     return findFirstOffset(this.frame.textIndex, (rect) => this.getPageIndex(rect) >= pageIndex);
   }
 

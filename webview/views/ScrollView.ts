@@ -32,7 +32,7 @@ export class ScrollView implements View {
   constructor(private readonly context: ViewContext) {}
 
   async load(section: Section): Promise<Frame> {
-    const frame = await this.loadFrame(section);
+    const frame = await this.loadFrame(section, 'next');
     this.axis = new ScrollAxis(this.element, frame);
     this.anchor = { frame, offset: 0 };
     this.addFrame(frame, 'next');
@@ -81,16 +81,15 @@ export class ScrollView implements View {
     for (const frame of this.frames.splice(0)) frame.section.dispose();
   }
 
-  /** Loads out of the flow, because moving an iframe in the DOM would reload it. */
-  private loadFrame(section: Section): Promise<Frame> {
+  /** Loads hidden but in its final position, because moving an iframe would reload it. */
+  private loadFrame(section: Section, direction: TurnDirection): Promise<Frame> {
     const iframe = document.createElement('iframe');
     // WebKit runs the shell's event listeners in a frame only if it allows scripts.
     iframe.setAttribute('sandbox', 'allow-same-origin allow-scripts');
     iframe.setAttribute('scrolling', 'no');
-    iframe.style.cssText = `display: none; flex: none; border: 0; width: 100%; height: 100%;
-      order: ${section.spineIndex}`;
+    iframe.style.cssText = 'display: none; flex: none; border: 0; width: 100%; height: 100%';
     iframe.src = section.url;
-    this.element.append(iframe);
+    this.element.insertBefore(iframe, direction === 'next' ? null : this.element.firstChild);
     return new Promise((resolve) => {
       iframe.onload = () => resolve(new Frame(section, iframe.contentDocument!));
     });
@@ -160,7 +159,7 @@ export class ScrollView implements View {
 
     const section = await sections.load(spineIndex);
     const canLoad = this.element.isConnected && !section.isFixedLayout;
-    const frame = canLoad ? await this.loadFrame(section) : null;
+    const frame = canLoad ? await this.loadFrame(section, direction) : null;
     if (frame && this.axis.accepts(frame)) {
       this.keepAnchorStill(() => this.addFrame(frame, direction));
     } else {

@@ -71,6 +71,8 @@ export function createOverrideCss(settings: ReaderPageSettings, page: PageGeomet
   img, body > svg, :not(svg) > svg { ${
     page.isVertical ? `max-width: ${page.width}px` : `max-height: ${page.height}px`
   } !important; max-inline-size: 100%; }`;
+  // The paginator may have collapsed the iframe while it loaded, so the root has its own size.
+  const pagedCss = `html { width: ${page.width}px !important; height: ${page.height}px !important; }`;
   return `@namespace epub "${EPUB_NAMESPACE}";
   ${createInputCss(isScrolled)}
   html {
@@ -93,7 +95,7 @@ export function createOverrideCss(settings: ReaderPageSettings, page: PageGeomet
   table { max-inline-size: 100% !important; }
   td, th { overflow-wrap: anywhere; }
   aside[epub|type~="footnote"], aside[role="doc-footnote"] { display: none; }
-  ${isScrolled ? scrollCss : ''}
+  ${isScrolled ? scrollCss : pagedCss}
   ${createFontCss(settings)}
   ${createColorCss(settings)}`;
 }

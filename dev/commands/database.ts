@@ -23,7 +23,7 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 /** Runs `operation` on the `postgres` database of the server that `databaseUrl` names. */
-async function runMaintenance(
+export async function runMaintenance(
   databaseUrl: string,
   operation: (client: Client) => Promise<unknown>,
 ): Promise<void> {

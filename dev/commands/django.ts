@@ -32,8 +32,20 @@ export async function checkServerPackages(): Promise<void> {
   throw new SetupError('Poetry is missing: install Poetry 2, then run `poetry -C server install`.');
 }
 
+function createManageCommand(args: string[], environment: ServerEnvironment): Command {
+  return createPoetryCommand(['python', 'manage.py', ...args], environment);
+}
+
 export async function migrateDatabase(environment: ServerEnvironment): Promise<void> {
-  await runCommand(
-    createPoetryCommand(['python', 'manage.py', 'migrate', '--no-input'], environment),
-  );
+  await runCommand(createManageCommand(['migrate', '--no-input'], environment));
+}
+
+/** Loads the starter catalog and the dictionaries, unless the database has the current ones. */
+export async function loadReferenceData(
+  environment: ServerEnvironment,
+  onOutput?: Command['onOutput'],
+): Promise<void> {
+  for (const name of ['load_catalog', 'load_dictionary']) {
+    await runCommand({ ...createManageCommand([name], environment), onOutput });
+  }
 }

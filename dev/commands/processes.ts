@@ -13,6 +13,8 @@ export interface Command {
   directory?: string;
   /** Added to this process's environment. */
   environment?: Record<string, string>;
+  /** Receives standard output and standard error as they are written. */
+  onOutput?: (chunk: string) => void;
 }
 
 export interface RunningProcess {
@@ -32,7 +34,10 @@ export function startProcess(command: Command): RunningProcess {
 
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', (chunk: string) => (output += chunk));
+    stream.setEncoding('utf8').on('data', (chunk: string) => {
+      output += chunk;
+      command.onOutput?.(chunk);
+    });
   }
   const exitCode = new Promise<number | null>((resolve) => {
     child.on('close', resolve);

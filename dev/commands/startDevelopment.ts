@@ -1,5 +1,10 @@
 import { createDatabaseIfMissing, getDatabaseUrl } from './database';
-import { checkServerPackages, createServerEnvironment, migrateDatabase } from './django';
+import {
+  checkServerPackages,
+  createServerEnvironment,
+  loadReferenceData,
+  migrateDatabase,
+} from './django';
 import { serverDirectory } from './paths';
 import { checkDevelopmentPorts, formatLoopbackUrl, loopbackHost, serverPort } from './ports';
 import { runDevelopmentProcesses } from './runDevelopmentProcesses';
@@ -19,6 +24,7 @@ async function startDevelopment(): Promise<void> {
     EXTRA_ALLOWED_HOSTS: `localhost,${androidEmulatorHost}`,
   };
   await migrateDatabase(environment);
+  await loadReferenceData(environment, (chunk) => process.stdout.write(chunk));
 
   await runDevelopmentProcesses([
     {

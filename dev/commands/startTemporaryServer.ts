@@ -17,9 +17,12 @@ import {
 import { outputDirectory } from './paths';
 import { findFreePort, formatLoopbackUrl, loopbackHost } from './ports';
 import { startHttpProcess } from './processes';
+import { copyTemplateDatabase } from './templateDatabase';
 
 export interface TemporaryServerOptions {
   workerCount?: number;
+  /** Whether the database has the starter catalog and the dictionaries. Defaults to false. */
+  hasReferenceData?: boolean;
   /** Overrides the server's default environment variables. */
   environment?: ServerEnvironment;
 }
@@ -34,7 +37,7 @@ export interface TemporaryServer {
   stop(): Promise<void>;
 }
 
-/** Starts the real server on gunicorn, with an empty database and a free loopback port. */
+/** Starts the real server on gunicorn, with a new database and a free loopback port. */
 export async function startTemporaryServer(
   options: TemporaryServerOptions = {},
 ): Promise<TemporaryServer> {
@@ -57,9 +60,13 @@ export async function startTemporaryServer(
     '--no-control-socket',
   ];
 
-  await createDatabaseIfMissing(databaseUrl);
   try {
-    await migrateDatabase(environment);
+    if (options.hasReferenceData) {
+      await copyTemplateDatabase(databaseUrl, environment);
+    } else {
+      await createDatabaseIfMissing(databaseUrl);
+      await migrateDatabase(environment);
+    }
     const gunicorn = await startHttpProcess(
       createPoetryCommand(['gunicorn', ...gunicornArgs], environment),
       `${url}/health`,

@@ -20,7 +20,7 @@ function createViteCommand(args: string[], environment?: Record<string, string>)
 /** Starts the real server and a production build of the preview, and returns the teardown. */
 export default async function startTestServers(): Promise<() => Promise<void>> {
   await mkdir(runDirectory, { recursive: true });
-  const pendingServer = startTemporaryServer();
+  const pendingServer = startTemporaryServer({ hasReferenceData: true });
   const pendingBuild = runCommand(createViteCommand(['build']));
   // Both must settle before either error is thrown, or the server would be left running.
   await Promise.allSettled([pendingServer, pendingBuild]);

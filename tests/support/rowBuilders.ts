@@ -1,4 +1,5 @@
 import type { Book, ReadingLog, ReadingState } from '../../src/api/types';
+import { EMPTY_POSITION } from '../../src/domain/position';
 
 let nextLogIndex = 0;
 
@@ -13,6 +14,7 @@ export function buildBook(title: string, fields: Partial<Book> = {}): Book {
     page_count: null,
     has_paper_copy: true,
     is_archived: false,
+    cover_id: null,
     added_by_id: 'anna',
     created_at: '2026-09-01T12:00:00Z',
     ...fields,
@@ -48,6 +50,7 @@ export function buildState(bookId: string, fields: Partial<ReadingState> = {}): 
     started_at: null,
     finished_at: null,
     status_updated_at: '2026-09-01T12:00:00Z',
+    ...EMPTY_POSITION,
     ...fields,
   };
 }

@@ -34,6 +34,7 @@ function createMember(account: StoredAccount, now: Date): Member {
     is_guardian: false,
     is_active: true,
     interests: [],
+    avatar_id: null,
     joined_at: now.toISOString(),
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import moment from 'moment';
 import * as actions from '../../../dev/demo/apiActions';
 import type { ApiAccount, ApiMember, Login } from '../../../dev/demo/apiActions';
+import * as contentActions from '../../../dev/demo/contentActions';
 import { seedDemoFamily, type DemoFamily } from '../../../dev/demo/seedDemoFamily';
 
 /** A date in this process's time zone, which is also a device's default. */
@@ -42,6 +43,12 @@ export class TestApi {
   setInterests = actions.setInterests;
   fetchInviteCode = actions.fetchInviteCode;
   fetchFamilyRows = actions.fetchFamilyRows;
+  uploadFile = contentActions.uploadFile;
+  saveReview = contentActions.saveReview;
+  createExcerpt = contentActions.createExcerpt;
+  publishShare = contentActions.publishShare;
+  saveWord = contentActions.saveWord;
+  createWordReview = contentActions.createWordReview;
 
   setStatus(
     member: ApiMember,

@@ -1,12 +1,34 @@
 """Gunicorn loads this file from the working directory; command-line options override it."""
 
 import os
+import socket
+from typing import Any
+
+STALLED_CONNECTION_TIMEOUT_SECONDS = 120
 
 wsgi_app = "config.wsgi"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
-# Each thread holds one persistent PostgreSQL connection.
+# A threaded worker's heartbeat does not wait for its requests, so a slow download cannot
+# trigger the worker timeout.
 worker_class = "gthread"
-threads = 4
+# A download occupies one thread. Threads start on demand, and each holds one persistent
+# PostgreSQL connection.
+threads = int(os.environ.get("WEB_THREADS", "24"))
 preload_app = True
 # The control socket has one default path per user, on which several instances would collide.
 control_socket_disable = True
+
+
+def when_ready(server: Any) -> None:
+    """Free the thread of a client that has vanished or stopped reading, as a paused player does.
+
+    Accepted connections inherit these options, which only Linux has in full.
+    """
+    if not hasattr(socket, "TCP_USER_TIMEOUT"):
+        return
+    timeout_seconds = STALLED_CONNECTION_TIMEOUT_SECONDS
+    for listener in server.LISTENERS:
+        if listener.family != socket.AF_UNIX:
+            listener.setsockopt(socket.SOL_SOCKET, socket.SO_KEEPALIVE, 1)
+            listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_KEEPIDLE, timeout_seconds)
+            listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_USER_TIMEOUT, timeout_seconds * 1000)

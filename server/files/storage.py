@@ -4,7 +4,6 @@ import os
 import secrets
 import shutil
 from collections.abc import Iterable, Iterator
-from functools import partial
 from typing import IO
 
 from django.core.files.base import ContentFile
@@ -31,7 +30,9 @@ def write_chunk(*, storage_name: str, offset: int, chunk: IO[bytes]) -> None:
 
 def delete_after_commit(storage_names: Iterable[str]) -> None:
     """A failed deletion is logged, and leaves an orphan for `manage.py clean_up`."""
-    transaction.on_commit(partial(_delete_contents, list(storage_names)), robust=True)
+    # A queryset must be read now, before its rows are deleted.
+    names = list(storage_names)
+    transaction.on_commit(lambda: _delete_contents(names), robust=True)
 
 
 def list_storage_names() -> Iterator[str]:

@@ -11,7 +11,7 @@ BOX_HEADER_BYTES = 8
 MAX_BOX_COUNT = 200_000
 SAMPLE_DESCRIPTION_PATH = (b"moov", b"trak", b"mdia", b"minf", b"stbl", b"stsd")
 
-AUDIO_CODECS = {b"mp4a", b"alac"}
+AUDIO_CODECS = {b"mp4a", b"alac", b"Opus"}
 DRM_CODECS = {b"drms", b"enca", b"aavd"}
 # An audiobook's chapter pictures are a JPEG or PNG track, which is accepted.
 VIDEO_CODECS = {b"avc1", b"avc3", b"hvc1", b"hev1", b"av01", b"vp09", b"mp4v", b"s263", b"encv"}

@@ -5,6 +5,11 @@ pytest.register_assert_rewrite("tests.support")
 from tests.support import ApiClient, create_user  # noqa: E402
 
 
+@pytest.fixture(autouse=True)
+def temporary_media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+
+
 @pytest.fixture
 def anonymous(db):
     return ApiClient()
@@ -37,3 +42,9 @@ def outsider(db):
     user = create_user("Xavier")
     user.create_family("Stone")
     return user
+
+
+@pytest.fixture
+def book_id(owner):
+    """A book that `owner` added."""
+    return owner.create_book()

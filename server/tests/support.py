@@ -38,11 +38,12 @@ class ApiClient:
         self.member_id = None
 
     def send(self, method, path, body=None, **extra):
-        headers = {"Authorization": f"Bearer {self.access_token}"} if self.access_token else {}
         content = "" if body is None else json.dumps(body)
-        return Client().generic(
-            method, path, content, content_type="application/json", headers=headers, **extra
-        )
+        return self.send_binary(method, path, content, "application/json", **extra)
+
+    def send_binary(self, method, path, content, content_type="application/octet-stream", **extra):
+        headers = {"Authorization": f"Bearer {self.access_token}"} if self.access_token else {}
+        return Client().generic(method, path, content, content_type, headers=headers, **extra)
 
     def send_join(self, invite_code, **extra):
         return self.send("POST", "/family/join", {"invite_code": invite_code}, **extra)
@@ -66,6 +67,16 @@ class ApiClient:
             "changed_at": CHANGED_AT,
         }
         return self.send("PUT", f"/books/{book_id}/state", body | fields)
+
+    def send_position(self, book_id, **fields):
+        body = {
+            "member_id": self.member_id,
+            "read_index": 0,
+            "date": DATE,
+            "changed_at": CHANGED_AT,
+            "progress_pct": 10,
+        }
+        return self.send("PUT", f"/books/{book_id}/position", body | fields)
 
     def send_log_create(self, book_id, **fields):
         body = {

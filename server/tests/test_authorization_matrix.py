@@ -1,17 +1,38 @@
 """Sends every operation in `openapi.yaml` at one family's data, as each kind of caller.
 
-A new operation fails here until it has an entry in `MATRIX` or `PUBLIC_OPERATIONS`.
+A new operation fails here until it has an entry in `tests/authorization` or `PUBLIC_OPERATIONS`.
 """
 
-from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import astuple, fields
 
 import pytest
 from django.apps import apps
 
 from families.models import Family, Member, SyncedModel
+from files.models import FileUpload, Image
+from files.tests.samples import build_epub, build_mp3
+from files.tests.support import (
+    Upload,
+    send_file_delete,
+    send_track_order,
+    send_track_update,
+    upload_file,
+    upload_image,
+)
+from reviews.tests.support import (
+    create_excerpt,
+    create_review,
+    publish_item,
+    send_excerpt_create,
+    send_excerpt_delete,
+    send_excerpt_update,
+    send_review,
+)
+from tests.authorization import books, families, files, reference_data, reviews, words
+from tests.authorization.entry import Target
 from tests.openapi import OPERATIONS
-from tests.support import ApiClient, create_user, generate_id
+from tests.support import create_user, generate_id
+from words.tests.support import save_word, send_word, send_word_review
 
 PUBLIC_OPERATIONS = {
     "GET /health",
@@ -19,116 +40,32 @@ PUBLIC_OPERATIONS = {
     "POST /auth/signin",
     "POST /auth/refresh",
     "POST /auth/signout",
+    "GET /public/{share_id}",
 }
-
-
-@dataclass(frozen=True)
-class Target:
-    """The owner's member, book and log."""
-
-    member_id: str
-    book_id: str
-    log_id: str
-
-
-@dataclass(frozen=True)
-class Entry:
-    """A request, and the status that each caller other than the owner gets for it."""
-
-    send: Callable[[ApiClient, Target], object]
-    outsider: int
-    removed_member: int
-    member: int
-    # The request succeeds for a member because it changes only that member's own row.
-    changes_own_membership: bool = False
-
-
-# fmt: off
 MATRIX = {
-    "GET /account": Entry(
-        lambda client, target: client.send("GET", "/account"),
-        outsider=200, removed_member=200, member=200,
-    ),
-    "GET /sync": Entry(
-        lambda client, target: client.send("GET", "/sync"),
-        outsider=200, removed_member=403, member=200,
-    ),
-    "POST /family": Entry(
-        lambda client, target: client.send("POST", "/family", {"name": "Other"}),
-        outsider=409, removed_member=201, member=409,
-    ),
-    "DELETE /family": Entry(
-        lambda client, target: client.send("DELETE", "/family"),
-        outsider=204, removed_member=403, member=403,
-    ),
-    "POST /family/join": Entry(
-        lambda client, target: client.send_join("000000"),
-        outsider=409, removed_member=422, member=409,
-    ),
-    "POST /family/invite-code": Entry(
-        lambda client, target: client.send("POST", "/family/invite-code"),
-        outsider=204, removed_member=403, member=403,
-    ),
-    "PUT /family/owner": Entry(
-        lambda client, target: client.send("PUT", "/family/owner", {"member_id": target.member_id}),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "POST /family/leave": Entry(
-        lambda client, target: client.send("POST", "/family/leave"),
-        outsider=409, removed_member=403, member=204, changes_own_membership=True,
-    ),
-    "PATCH /members/{member_id}": Entry(
-        lambda client, target: client.send(
-            "PATCH", f"/members/{target.member_id}", {"display_name": "Changed"}
-        ),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "DELETE /members/{member_id}": Entry(
-        lambda client, target: client.send("DELETE", f"/members/{target.member_id}"),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "POST /books": Entry(
-        lambda client, target: client.send_book_create(member_id=target.member_id),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "PATCH /books/{book_id}": Entry(
-        lambda client, target: client.send_book_update(
-            target.book_id, member_id=target.member_id, title="Changed"
-        ),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "DELETE /books/{book_id}": Entry(
-        lambda client, target: client.send("DELETE", f"/books/{target.book_id}"),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "PUT /books/{book_id}/state": Entry(
-        lambda client, target: client.send_status_change(
-            target.book_id, "paused", member_id=target.member_id
-        ),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "POST /logs": Entry(
-        lambda client, target: client.send_log_create(target.book_id, member_id=target.member_id),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "PATCH /logs/{log_id}": Entry(
-        lambda client, target: client.send_log_update(
-            target.log_id, member_id=target.member_id, seconds=60
-        ),
-        outsider=404, removed_member=403, member=403,
-    ),
-    "DELETE /logs/{log_id}": Entry(
-        lambda client, target: client.send_log_delete(target.log_id, target.member_id),
-        outsider=404, removed_member=403, member=403,
-    ),
+    operation: entry
+    for area in (families, books, files, reviews, words, reference_data)
+    for operation, entry in area.ENTRIES.items()
 }
-# fmt: on
 
 
 @pytest.fixture
 def target(owner):
     book_id = owner.create_book(title="The Secret Garden")
-    return Target(owner.member_id, book_id, owner.create_log(book_id))
+    unfinished_upload = Upload(owner, book_id, build_mp3())
+    unfinished_upload.send_chunk(0, 1_000)
+    return Target(
+        member_id=owner.member_id,
+        book_id=book_id,
+        log_id=owner.create_log(book_id),
+        epub_file_id=upload_file(owner, book_id, build_epub(), kind="epub"),
+        track_id=upload_file(owner, book_id, kind="narration"),
+        upload_id=unfinished_upload.id,
+        image_id=upload_image(owner, f"/books/{book_id}/cover"),
+        excerpt_id=create_excerpt(owner, book_id),
+        share_id=publish_item(owner, create_review(owner, book_id)),
+        word_id=save_word(owner, book_id),
+    )
 
 
 @pytest.fixture
@@ -144,7 +81,7 @@ def read_family_rows(target):
     family_id = Member.objects.get(id=target.member_id).family_id
     rows = {Family: list(Family.objects.filter(id=family_id).values())}
     for model in apps.get_models():
-        if issubclass(model, SyncedModel):
+        if issubclass(model, SyncedModel | FileUpload | Image):
             rows[model] = list(model.objects.filter(family_id=family_id).order_by("id").values())
     return rows
 
@@ -153,7 +90,7 @@ def assert_no_family_data(response, target):
     """An error message may repeat an id from the request, so only successes are checked for ids."""
     private_values = ["Reed", "Olivia", "The Secret Garden"]
     if response.status_code < 300:
-        private_values += [target.member_id, target.book_id, target.log_id]
+        private_values += astuple(target)
     assert [value for value in private_values if value in response.content.decode()] == []
 
 
@@ -200,10 +137,23 @@ def test_a_member_cannot_write_another_members_rows(target, member, operation):
         lambda client, target: client.send_log_create(target.book_id),
         lambda client, target: client.send_log_update(target.log_id, seconds=60),
         lambda client, target: client.send_log_delete(target.log_id),
+        lambda client, target: send_track_update(client, target.track_id, title="Changed"),
+        lambda client, target: send_track_order(client, target.book_id, [target.track_id]),
+        lambda client, target: send_file_delete(client, target.track_id),
+        lambda client, target: send_file_delete(client, target.epub_file_id),
+        lambda client, target: send_excerpt_update(client, target.excerpt_id, text="Changed"),
+        lambda client, target: send_excerpt_delete(client, target.excerpt_id),
+        lambda client, target: Upload(
+            client, target.book_id, build_mp3(), kind="narration"
+        ).send_chunk(),
+        lambda client, target: send_review(client, target.book_id),
+        lambda client, target: send_excerpt_create(client, target.book_id),
+        lambda client, target: send_word(client, target.book_id),
+        lambda client, target: send_word_review(client, target.word_id),
     ],
 )
 def test_an_outsider_acting_as_themselves_cannot_tell_that_a_row_exists(target, outsider, send):
-    missing_target = Target(generate_id(), generate_id(), generate_id())
+    missing_target = Target(*(generate_id() for _ in fields(Target)))
     rows_before = read_family_rows(target)
 
     assert send(outsider, target).status_code == send(outsider, missing_target).status_code == 404
@@ -216,6 +166,12 @@ def test_an_outsider_acting_as_themselves_cannot_tell_that_a_row_exists(target, 
         lambda client, target: client.send_book_update(target.book_id, title="Changed"),
         lambda client, target: client.send_log_update(target.log_id, seconds=60),
         lambda client, target: client.send_log_delete(target.log_id),
+        lambda client, target: send_track_update(client, target.track_id, title="Changed"),
+        lambda client, target: send_track_order(client, target.book_id, [target.track_id]),
+        lambda client, target: send_file_delete(client, target.track_id),
+        lambda client, target: send_file_delete(client, target.epub_file_id),
+        lambda client, target: send_excerpt_update(client, target.excerpt_id, text="Changed"),
+        lambda client, target: send_excerpt_delete(client, target.excerpt_id),
     ],
 )
 def test_a_member_acting_as_themselves_cannot_edit_another_members_row(target, member, send):

@@ -3,7 +3,11 @@ import yaml
 from django.core.management import call_command
 from jsonschema import Draft202012Validator
 
+from files.tests.samples import build_epub
+from files.tests.support import upload_file
+from reviews.tests.support import create_excerpt, create_review, publish_item, send_public_request
 from tests.openapi import OPENAPI_DOCUMENT, OPERATIONS
+from words.tests.support import save_word, send_word_review
 
 
 def convert_to_json_schema(node):
@@ -44,6 +48,11 @@ def test_a_page_with_every_kind_of_row_matches_its_schema(owner, member):
     member.send_member_update(interests=["Space"])
     book_id = owner.create_book(isbn="9780142410370", page_count=240, authors=["Roald Dahl"])
     owner.create_log(book_id, pages_to=240)
+    upload_file(owner, book_id, build_epub(), kind="epub")
+    owner.send_position(book_id, audio={"track_id": upload_file(owner, book_id), "seconds": 1.5})
+    publish_item(owner, create_review(owner, book_id))
+    create_excerpt(owner, book_id)
+    send_word_review(owner, save_word(owner, book_id))
     member.change_status(owner.create_book(), "want")
     owner.delete_book(owner.create_book())
 
@@ -59,3 +68,8 @@ def test_an_error_matches_its_schema(owner):
 
 def test_an_account_matches_its_schema(newcomer):
     assert list_schema_errors("Account", newcomer.send("GET", "/account").json()) == []
+
+
+def test_a_public_share_matches_its_schema(owner, book_id):
+    share_id = publish_item(owner, create_review(owner, book_id))
+    assert list_schema_errors("PublicShare", send_public_request(share_id).json()) == []

@@ -16,6 +16,7 @@ def test_a_book_needs_only_a_title_and_the_family_sees_it(owner, member):
         "page_count": None,
         "has_paper_copy": False,
         "is_archived": False,
+        "cover_id": None,
         "added_by_id": member.member_id,
         "created_at": ANY,
     }

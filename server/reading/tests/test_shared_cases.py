@@ -8,8 +8,12 @@ import pytest
 
 from tests.support import assert_success
 
-CASES_PATH = Path(__file__).parents[3] / "tests" / "cases" / "reading-state.json"
-CASES = json.loads(CASES_PATH.read_text())["cases"]
+CASES_DIRECTORY = Path(__file__).parents[3] / "tests" / "cases"
+CASES = [
+    case
+    for file_name in ("reading-state.json", "positions.json")
+    for case in json.loads((CASES_DIRECTORY / file_name).read_text())["cases"]
+]
 
 STATE_WITHOUT_ROW = {
     "status": "want",
@@ -27,6 +31,8 @@ def run_steps(user, book_id, steps):
         match step:
             case {"action": "change_status", **fields}:
                 user.change_status(book_id, **fields)
+            case {"action": "set_position", **fields}:
+                assert_success(user.send_position(book_id, **fields))
             case {"action": "create_log", "log": label, **fields}:
                 log_ids[label] = user.create_log(book_id, seconds=600, **fields)
             case {"action": "update_log", "log": label, "changed_at": changed_at, "fields": fields}:

@@ -49,6 +49,7 @@ INSTALLED_APPS = [
     "sync",
     "catalog",
     "dictionary",
+    "imports",
 ]
 
 MIDDLEWARE = [

@@ -12,6 +12,7 @@ urlpatterns = [
     path("", include("sync.urls")),
     path("", include("catalog.urls")),
     path("", include("dictionary.urls")),
+    path("", include("imports.urls")),
 ]
 
 handler400 = "core.error_handlers.handle_bad_request"

@@ -9,6 +9,14 @@ export interface RowVersion {
   table: TableName;
   id: string;
   revision: number;
+  /** The only member who receives the row and its tombstone, or null if every member does. */
+  privateToId: string | null;
+}
+
+const privateTableNames: TableName[] = ['vocab_words', 'word_reviews'];
+
+function getPrivateToId(table: TableName, row: Row<TableName> | undefined): string | null {
+  return privateTableNames.includes(table) && row && 'member_id' in row ? row.member_id : null;
 }
 
 /** One family's rows, and the revision at which each was last written. */
@@ -27,8 +35,9 @@ export class FamilyStore {
     mutate(draft);
     this.revision += 1;
     for (const table of TABLE_NAMES) {
-      for (const id of draft.getChanges(table).keys()) {
-        this.versions.set(`${table}/${id}`, { table, id, revision: this.revision });
+      for (const [id, row] of draft.getChanges(table)) {
+        const privateToId = getPrivateToId(table, row ?? this.findRow(table, id));
+        this.versions.set(`${table}/${id}`, { table, id, revision: this.revision, privateToId });
       }
     }
     this.tables = draft.buildTables();
@@ -62,8 +71,12 @@ export class FamilyStore {
     return memberId === undefined ? undefined : this.findRow('members', memberId);
   }
 
+  findVersion(name: TableName, id: string): RowVersion | undefined {
+    return this.versions.get(`${name}/${id}`);
+  }
+
   hasTombstone(name: TableName, id: string): boolean {
-    return this.versions.has(`${name}/${id}`) && !this.findRow(name, id);
+    return this.findVersion(name, id) !== undefined && !this.findRow(name, id);
   }
 
   listVersions(): RowVersion[] {

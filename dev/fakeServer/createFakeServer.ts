@@ -3,15 +3,22 @@ import type { Clock } from '../../src/device/types';
 import { RequestError } from './errors';
 import { createAccountRoutes } from './routes/accounts';
 import { createBookRoutes } from './routes/books';
+import { createCatalogRoutes } from './routes/catalog';
+import { createDictionaryRoutes } from './routes/dictionary';
 import { createFamilyRoutes } from './routes/families';
 import { createMemberRoutes } from './routes/members';
+import { createPositionRoutes } from './routes/positions';
 import { createReadingRoutes } from './routes/reading';
 import { createSyncRoutes } from './routes/sync';
+import { createWordRoutes } from './routes/words';
 import type { ServerState } from './serverState';
 import { SessionStore } from './SessionStore';
 
 /** Longer than the app's request timeout. */
 const defaultSlowDelayMs = 20_000;
+
+/** Authentication, and the reads that use POST. */
+const unrefusedPathPattern = /^\/(auth\/.*|dictionary\/lookup|files\/[^/]+\/url)$/;
 
 /**
  * - `slow` processes each request at once, and delays the response.
@@ -43,6 +50,10 @@ function createApp(state: ServerState): Hono {
     .route('/', createMemberRoutes(state))
     .route('/', createBookRoutes(state))
     .route('/', createReadingRoutes(state))
+    .route('/', createPositionRoutes(state))
+    .route('/', createWordRoutes(state))
+    .route('/', createCatalogRoutes(state))
+    .route('/', createDictionaryRoutes(state))
     .route('/', createSyncRoutes(state))
     .notFound(() => new RequestError('not_found', 'No route matches the path').toResponse())
     .onError((error) => {
@@ -55,7 +66,8 @@ function createApp(state: ServerState): Hono {
 }
 
 function isRefusable(request: Request): boolean {
-  return request.method !== 'GET' && !new URL(request.url).pathname.startsWith('/auth/');
+  const isRead = request.method === 'GET' || request.method === 'HEAD';
+  return !isRead && !unrefusedPathPattern.test(new URL(request.url).pathname);
 }
 
 function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
@@ -69,7 +81,7 @@ function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> 
   });
 }
 
-/** Every route of docs/api.md, in memory. */
+/** Every route of the API, in memory. */
 export function createFakeServer({
   clock = { getNow: () => new Date() },
   pageSize = 5000,

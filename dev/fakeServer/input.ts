@@ -1,7 +1,11 @@
 import type { Context } from 'hono';
 import { z } from 'zod';
 import type { FieldErrorCode } from '../../src/api/types';
-import { createIntegerSchema, createPastDateSchema } from '../../src/domain/validation';
+import {
+  createIntegerSchema,
+  createPastDateSchema,
+  createRequiredTextSchema,
+} from '../../src/domain/validation';
 import { createValidationError, RequestError } from './errors';
 
 const maxBodyBytes = 1024 * 1024;
@@ -9,6 +13,7 @@ const maxUtcOffsetMs = 14 * 60 * 60 * 1000;
 
 export const idSchema = z.guid();
 export const readIndexSchema = createIntegerSchema(0, 10_000);
+export const cfiSchema = createRequiredTextSchema(2000);
 
 /** A device's local date, which may be today in any time zone. */
 export function createDateSchema(now: Date): z.ZodType<string> {

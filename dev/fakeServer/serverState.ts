@@ -50,7 +50,7 @@ export function serializeAccount(state: ServerState, account: StoredAccount): Ac
 export function isRepeatedCreate(
   state: ServerState,
   { store, member }: Membership,
-  table: 'books' | 'reading_logs',
+  table: 'books' | 'reading_logs' | 'excerpts' | 'word_reviews',
   id: string,
 ): boolean {
   const row = [...state.families].map((family) => family.findRow(table, id)).find(Boolean);

@@ -34,7 +34,13 @@ describe('POST /books', () => {
   test("puts the book on the family's shelf", async () => {
     const { member_id, ...fields } = await createBook(member);
     expect(await fetchBooksWithId(fields)).toEqual([
-      { ...fields, added_by_id: member_id, is_archived: false, created_at: anyTimestamp },
+      {
+        ...fields,
+        added_by_id: member_id,
+        is_archived: false,
+        cover_id: null,
+        created_at: anyTimestamp,
+      },
     ]);
   });
 

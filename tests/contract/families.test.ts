@@ -45,6 +45,7 @@ describe('POST /family', () => {
         is_guardian: true,
         is_active: true,
         interests: [],
+        avatar_id: null,
         joined_at: anyTimestamp,
       },
     ]);

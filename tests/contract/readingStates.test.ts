@@ -1,3 +1,4 @@
+import { EMPTY_POSITION } from '../../src/domain/position';
 import { anyTimestamp, expectError, expectFieldErrors } from './support/assertions';
 import {
   buildStatusChange,
@@ -32,6 +33,7 @@ test("a status change creates the member's state only", async () => {
   await changeStatus(member, book);
   expect(await fetchState(owner, book)).toBeUndefined();
   expect(await fetchState(member, book)).toEqual({
+    ...EMPTY_POSITION,
     id: `${member.memberId}:${book.id}`,
     member_id: member.memberId,
     book_id: book.id,

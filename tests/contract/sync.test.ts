@@ -17,6 +17,12 @@ const emptyRows = {
   books: [],
   reading_states: [],
   book_completions: [],
+  epub_files: [],
+  audio_tracks: [],
+  reviews: [],
+  excerpts: [],
+  vocab_words: [],
+  word_reviews: [],
   reading_logs: [],
 };
 

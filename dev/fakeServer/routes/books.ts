@@ -4,6 +4,7 @@ import type { Book } from '../../../src/api/types';
 import { createBook, updateBook } from '../../../src/domain/bookMutations';
 import { canManageBook } from '../../../src/domain/members';
 import type { BookTableName } from '../../../src/domain/tables';
+import type { TablesDraft } from '../../../src/domain/TablesDraft';
 import {
   authorsSchema,
   descriptionSchema,
@@ -16,7 +17,15 @@ import { RequestError } from '../errors';
 import { idSchema, readBody } from '../input';
 import { isRepeatedCreate, type Membership, type ServerState } from '../serverState';
 
-const childTableNames: BookTableName[] = ['reading_states', 'book_completions', 'reading_logs'];
+const childTableNames: BookTableName[] = [
+  'epub_files',
+  'audio_tracks',
+  'reading_states',
+  'book_completions',
+  'reading_logs',
+  'reviews',
+  'excerpts',
+];
 
 const optionalFieldsSchema = z
   .object({
@@ -46,6 +55,19 @@ function getManagedBook({ store, member }: Membership, bookId: string): Book {
   return book;
 }
 
+/** Saved words outlive their book, and keep its last title. */
+function deleteBook(draft: TablesDraft, book: Book): void {
+  for (const table of childTableNames) {
+    draft.getRowsForBook(table, book.id).forEach((row) => draft.removeRow(table, row.id));
+  }
+  for (const word of draft.getRowsForBook('vocab_words', book.id)) {
+    if (word.book_title !== book.title) {
+      draft.putRow('vocab_words', { ...word, book_title: book.title });
+    }
+  }
+  draft.removeRow('books', book.id);
+}
+
 export function createBookRoutes(state: ServerState): Hono {
   const routes = new Hono();
 
@@ -71,12 +93,7 @@ export function createBookRoutes(state: ServerState): Hono {
   routes.delete('/books/:bookId', (context) => {
     const caller = getCaller(state, context);
     const book = getManagedBook(caller, context.req.param('bookId'));
-    caller.store.write((draft) => {
-      for (const table of childTableNames) {
-        draft.getRowsForBook(table, book.id).forEach((row) => draft.removeRow(table, row.id));
-      }
-      draft.removeRow('books', book.id);
-    });
+    caller.store.write((draft) => deleteBook(draft, book));
     return context.body(null, 204);
   });
 

@@ -1,6 +1,8 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
 import { updateMember } from '../../../src/domain/members';
+import { TABLE_BY_SHARE_KIND } from '../../../src/domain/reviewMutations';
+import type { TablesDraft } from '../../../src/domain/TablesDraft';
 import { displayNameSchema, interestsSchema } from '../../../src/domain/validation';
 import {
   authorizeMember,
@@ -18,6 +20,16 @@ const updateSchema = z
   .object({ display_name: displayNameSchema, interests: interestsSchema })
   .partial();
 
+function revokeMemberShares(draft: TablesDraft, memberId: string): void {
+  for (const table of Object.values(TABLE_BY_SHARE_KIND)) {
+    for (const item of draft.getRows(table)) {
+      if (item.member_id === memberId && item.share_id !== null) {
+        draft.putRow(table, { ...item, share_id: null });
+      }
+    }
+  }
+}
+
 function deactivateMember({ store, member }: Membership, now: Date): void {
   if (member.role === 'owner') {
     throw new RequestError('ownership_not_transferred', `Member ${member.id} is the owner`);
@@ -25,6 +37,7 @@ function deactivateMember({ store, member }: Membership, now: Date): void {
   store.writeMembership((draft) => {
     draft.putRow('members', { ...member, is_active: false, is_guardian: false });
     draft.putRow('families', { ...store.getFamily(), ...createInvite(now) });
+    revokeMemberShares(draft, member.id);
   });
 }
 

@@ -58,6 +58,7 @@ function listRemainingChanges(caller: Membership, cursor: SyncCursor): Change[] 
   return caller.store
     .listVersions()
     .filter(({ revision }) => revision > cursor.sinceRevision && revision <= untilRevision)
+    .filter(({ privateToId }) => privateToId === null || privateToId === caller.member.id)
     .flatMap((version) => findChange(caller, version, cursor.sinceRevision === 0) ?? [])
     .filter((change) => !lastKey || compareSortKeys(change, lastKey) > 0)
     .sort(compareSortKeys);

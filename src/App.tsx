@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import type { AppConfig, Device } from './device/types';
@@ -19,6 +20,8 @@ import {
 } from './state/appServices';
 import { createEngineStore, type EngineStore } from './sync/engineStore';
 import { ThemeProvider } from './theme/ThemeProvider';
+import { TransfersContext } from './transfers/hooks';
+import { createTransferStore, type TransferStore } from './transfers/transferStore';
 
 interface AppProps {
   device: Device;
@@ -28,19 +31,22 @@ interface AppProps {
 interface Runtime {
   services: AppServices;
   engineStore: EngineStore;
+  transferStore: TransferStore;
 }
 
 // Android mounts `App` again when it recreates the activity. A second sync engine on the same
 // storage would send the queue twice, so each device keeps its runtime.
 const runtimesByDevice = new WeakMap<Device, Promise<Runtime>>();
 
+function createRuntime(services: AppServices): Runtime {
+  const engineStore = createEngineStore(services);
+  const transferStore = createTransferStore(services, engineStore);
+  return { services, engineStore, transferStore };
+}
+
 function loadRuntime(device: Device, config: AppConfig): Promise<Runtime> {
   const runtime =
-    runtimesByDevice.get(device) ??
-    loadAppServices(device, config).then((services) => ({
-      services,
-      engineStore: createEngineStore(services),
-    }));
+    runtimesByDevice.get(device) ?? loadAppServices(device, config).then(createRuntime);
   runtimesByDevice.set(device, runtime);
   return runtime;
 }
@@ -61,7 +67,7 @@ export function App({ device, config }: AppProps): ReactElement | null {
       <QueryClientProvider client={runtime.services.queryClient}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <AppContent engineStore={runtime.engineStore} />
+            <AppContent runtime={runtime} />
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>
@@ -70,7 +76,8 @@ export function App({ device, config }: AppProps): ReactElement | null {
 }
 
 /** Applies the appearance and language preferences to the screens. */
-function AppContent({ engineStore }: { engineStore: EngineStore }): ReactElement {
+function AppContent({ runtime }: { runtime: Runtime }): ReactElement {
+  const { transfers } = useStore(runtime.transferStore);
   const device = useDevice();
   const preferences = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -91,7 +98,9 @@ function AppContent({ engineStore }: { engineStore: EngineStore }): ReactElement
       <ThemeProvider scheme={scheme}>
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <ErrorBoundary>
-          <RootNavigator engineStore={engineStore} />
+          <TransfersContext value={transfers}>
+            <RootNavigator engineStore={runtime.engineStore} />
+          </TransfersContext>
           <ToastHost />
         </ErrorBoundary>
       </ThemeProvider>

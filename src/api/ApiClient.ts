@@ -1,7 +1,15 @@
 import { decodeJwt } from 'jose/jwt/decode';
 import type { Device } from '../device/types';
 import { ApiError, hasErrorCode, UnreachableError } from './errors';
-import { fetchData, sendCommand, type Endpoint, type Operation } from './transport';
+import {
+  fetchData,
+  sendCommand,
+  sendTransfer,
+  type Endpoint,
+  type Operation,
+  type Transfer,
+  type TransferReply,
+} from './transport';
 
 const EXPIRY_MARGIN_MS = 30_000;
 
@@ -34,6 +42,10 @@ export class ApiClient {
 
   sendCommand(operation: Operation<unknown>): Promise<void> {
     return this.authorizeRequest((endpoint) => sendCommand(endpoint, operation));
+  }
+
+  sendTransfer<Result extends TransferReply>(transfer: Transfer<Result>): Promise<Result> {
+    return this.authorizeRequest((endpoint) => sendTransfer(endpoint, transfer));
   }
 
   revokeSession(): Promise<void> {

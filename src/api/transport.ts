@@ -1,5 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 import { z } from 'zod';
+import { DiskFullError } from '../device/files';
 import type { Device } from '../device/types';
 import { ApiError, UnreachableError, type ApiErrorDetails } from './errors';
 import type { paths } from './schema.generated';
@@ -28,13 +29,13 @@ const errorBodySchema = z.object({
   fields: z.record(z.string(), z.string()),
 });
 
-function createReplyError({ error, response }: Reply<unknown>): Error {
-  const body = errorBodySchema.safeParse(error);
+function createReplyError(status: number, errorBody: unknown, retryAfter: string | null): Error {
+  const body = errorBodySchema.safeParse(errorBody);
   if (!body.success) return new UnreachableError('unexpected_reply');
   return new ApiError({
     ...(body.data as Pick<ApiErrorDetails, 'code' | 'fields'>),
-    status: response.status,
-    retryAfterSeconds: Number(response.headers.get('Retry-After')) || null,
+    status,
+    retryAfterSeconds: Number(retryAfter) || null,
   });
 }
 
@@ -60,7 +61,8 @@ async function sendRequest<Data>(
   } finally {
     clearTimeout(timer);
   }
-  if (!reply.response.ok) throw createReplyError(reply);
+  const { ok, status, headers } = reply.response;
+  if (!ok) throw createReplyError(status, reply.error, headers.get('Retry-After'));
   return reply;
 }
 
@@ -81,4 +83,61 @@ export async function sendCommand(
 ): Promise<void> {
   const { response } = await sendRequest(endpoint, operation);
   if (response.status !== 204) throw new UnreachableError('unexpected_reply');
+}
+
+export interface TransferReply {
+  status: number;
+  retryAfter: string | null;
+  bodyText: string;
+}
+
+/** A request whose body or reply is a file, which the device sends without loading it. */
+export interface Transfer<Result extends TransferReply> {
+  /** The path and query on the server. */
+  route: string;
+  signal: AbortSignal;
+  timeoutMs?: number;
+  /** May be invoked again after a token refresh. */
+  send(request: {
+    url: string;
+    headers: Record<string, string>;
+    signal: AbortSignal;
+  }): Promise<Result>;
+}
+
+/** Returns undefined if `text` is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Resolves for a 2xx reply. Throws `ApiError`, `UnreachableError` or `DiskFullError`. */
+export async function sendTransfer<Result extends TransferReply>(
+  { serverUrl, accessToken }: Endpoint,
+  { route, signal, timeoutMs = REQUEST_TIMEOUT_MS, send }: Transfer<Result>,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  signal.addEventListener('abort', abortRequest);
+  if (signal.aborted) abortRequest();
+  let reply: Result;
+  try {
+    const headers = { Authorization: `Bearer ${accessToken}` };
+    reply = await send({ url: serverUrl + route, headers, signal: controller.signal });
+  } catch (error) {
+    if (error instanceof DiskFullError) throw error;
+    const isTimeout = controller.signal.aborted && !signal.aborted;
+    throw new UnreachableError(isTimeout ? 'timeout' : 'network', error);
+  } finally {
+    clearTimeout(timer);
+    signal.removeEventListener('abort', abortRequest);
+  }
+  if (reply.status >= 300) {
+    throw createReplyError(reply.status, parseJson(reply.bodyText), reply.retryAfter);
+  }
+  return reply;
 }

@@ -1,11 +1,12 @@
-import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { memo, useId, useState, type ReactElement } from 'react';
+import { Image, StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { getCoverDesign } from '../../domain/coverDesign';
 import { coverColors, coverPalettes } from '../../theme/coverPalette';
 import { radii, sizes } from '../../theme/tokens';
 import { fonts } from '../../theme/typography';
+import { useOwnerImageUri } from '../../transfers/hooks';
 import { motifLayers } from './coverMotifs';
 
 /** Height over width. */
@@ -17,6 +18,10 @@ const LONG_WORD_PATTERN = /[a-z]{11}/i;
 
 interface BookCoverProps {
   title: string;
+  /** Shows this book's cover image, if it has one. */
+  bookId?: string;
+  /** Shows this image in place of any other, such as a photo that is not saved yet. */
+  imageUri?: string;
   width: number;
   /** From 0 to 100. Draws a strip on the bottom edge. */
   progress?: number;
@@ -34,22 +39,16 @@ function CoverTitle({ title, width }: Pick<BookCoverProps, 'title' | 'width'>): 
   );
 }
 
-/** A decorative cover generated from the title. Show the title beside it for screen readers. */
-export const BookCover = memo(function BookCover({
+function GeneratedCover({
   title,
   width,
-  progress,
   hasTitle = width >= MIN_TITLED_WIDTH,
-}: BookCoverProps): ReactElement {
+}: Pick<BookCoverProps, 'title' | 'width' | 'hasTitle'>): ReactElement {
   const gradientId = useId();
   const { palette, motif } = getCoverDesign(title, coverPalettes);
   const height = width * COVER_HEIGHT_RATIO;
-  const borderRadius = Math.min(radii.cover, width / 8);
-  const shapeStyle = { width, height, borderRadius };
-  const fillStyle: ViewStyle = { width: `${progress ?? 0}%` };
-
   return (
-    <View aria-hidden style={[styles.cover, shapeStyle]}>
+    <>
       <Svg width={width} height={height} viewBox="0 0 100 150" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0.5" y2="1">
@@ -63,6 +62,42 @@ export const BookCover = memo(function BookCover({
         ))}
       </Svg>
       {hasTitle && <CoverTitle title={title} width={width} />}
+    </>
+  );
+}
+
+/**
+ * The book's cover image, or a cover generated from the title. It is decorative, so show the title
+ * beside it for screen readers.
+ */
+export const BookCover = memo(function BookCover({
+  title,
+  bookId,
+  imageUri,
+  width,
+  progress,
+  hasTitle,
+}: BookCoverProps): ReactElement {
+  const storedUri = useOwnerImageUri('cover', bookId);
+  const [undecodableUri, setUndecodableUri] = useState<string>();
+  const uri = imageUri ?? storedUri;
+  const borderRadius = Math.min(radii.cover, width / 8);
+  const shapeStyle = { width, height: width * COVER_HEIGHT_RATIO, borderRadius };
+  const fillStyle: ViewStyle = { width: `${progress ?? 0}%` };
+
+  return (
+    <View aria-hidden style={[styles.cover, shapeStyle]}>
+      {uri !== undefined && uri !== undecodableUri ? (
+        <Image
+          key={uri}
+          source={{ uri }}
+          fadeDuration={0}
+          onError={() => setUndecodableUri(uri)}
+          style={styles.image}
+        />
+      ) : (
+        <GeneratedCover title={title} width={width} hasTitle={hasTitle} />
+      )}
       {progress !== undefined && (
         <View style={styles.progressTrack}>
           <View style={[styles.progressFill, fillStyle]} />
@@ -75,6 +110,7 @@ export const BookCover = memo(function BookCover({
 
 const styles = StyleSheet.create({
   cover: { overflow: 'hidden' },
+  image: { width: '100%', height: '100%', backgroundColor: coverColors.progressTrack },
   title: { fontFamily: fonts.display, color: coverColors.title },
   border: { position: 'absolute', borderWidth: sizes.border, borderColor: coverColors.border },
   progressTrack: {

@@ -34,7 +34,7 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
   return (
     <>
       <View style={styles.header}>
-        <BookCover title={book.title} width={coverWidth} />
+        <BookCover bookId={book.id} title={book.title} width={coverWidth} />
         <View style={styles.texts}>
           <View style={styles.pills}>
             {getBookFormats(book).map((format) => (

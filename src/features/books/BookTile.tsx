@@ -53,7 +53,7 @@ export const BookTile = memo(function BookTile({
       style={[styles.tile, positionStyle]}
     >
       <View>
-        <BookCover title={book.title} width={width} progress={progress} />
+        <BookCover bookId={book.id} title={book.title} width={width} progress={progress} />
         {syncStatus && (
           <View style={styles.marker}>
             <Icon {...syncMarkers[syncStatus]} size="xs" />

@@ -37,7 +37,7 @@ export function ContinueReadingCard({
         onPress={onOpen}
         style={styles.summary}
       >
-        <BookCover title={book.title} width={40} />
+        <BookCover bookId={book.id} title={book.title} width={40} />
         <View style={styles.texts}>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {caption}

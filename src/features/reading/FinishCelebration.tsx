@@ -57,7 +57,7 @@ export function FinishCelebration({ book }: { book: Book }): ReactElement {
             ))}
           </Svg>
         </Animated.View>
-        <BookCover title={book.title} width={104} />
+        <BookCover bookId={book.id} title={book.title} width={104} />
       </View>
       <Text variant="barTitle" isCentered numberOfLines={3}>
         {book.title}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AboutScreen } from '../screens/AboutScreen';
 import { AddBookScreen } from '../screens/AddBookScreen';
 import { AddBookByHandScreen } from '../screens/AddBookByHandScreen';
 import { AudioPlayerScreen } from '../screens/AudioPlayerScreen';
@@ -46,6 +47,7 @@ export function FamilyNavigator(): ReactElement {
       />
       <Stack.Screen name="RecordNarration" component={RecordNarrationScreen} />
       <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

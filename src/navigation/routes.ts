@@ -42,6 +42,7 @@ export type RootStackParamList = {
   AudioPlayer: { bookId: string; trackId?: string };
   RecordNarration: { bookId: string };
   UnsyncedChanges: undefined;
+  About: undefined;
 };
 
 export type RootScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -10,6 +10,7 @@ import { GrowthSkeleton } from '../features/growth/GrowthSkeleton';
 import { MemberGrowth } from '../features/growth/MemberGrowth';
 import { MemberSwitcherButton, MemberSwitcherSheet } from '../features/growth/MemberSwitcher';
 import { SyncBanner } from '../features/sync/SyncBanner';
+import { WordListEntry } from '../features/words/WordListEntry';
 import { useFormatters } from '../i18n/useFormatters';
 import type { TabScreenProps } from '../navigation/routes';
 import { useToday } from '../state/useToday';
@@ -53,6 +54,7 @@ export function GrowthScreen({ navigation }: TabScreenProps<'Growth'>): ReactEle
               onOpenShelf={() => navigation.navigate('Bookshelf')}
             />
             {hasOtherMembers && <FamilyWeekCard minutesByMember={minutesByMember} today={today} />}
+            <WordListEntry />
           </>
         ) : (
           <FirstSyncState>

@@ -1,14 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { useAppServices, usePreferences } from '../../state/appServices';
 import { OptionRow } from './OptionRow';
 
 export function SettingsGroup(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { preferencesStore } = useAppServices();
   const preferences = usePreferences();
 
@@ -36,6 +40,11 @@ export function SettingsGroup(): ReactElement {
         ]}
         value={preferences.language}
         onChange={(language) => preferencesStore.setState({ language })}
+      />
+      <ListRow
+        icon={Info}
+        title={t('words.about.title')}
+        onPress={() => navigation.navigate('About')}
       />
     </ListGroup>
   );

@@ -17,7 +17,12 @@ import { SyncEngineContext } from '../sync/hooks';
 import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
 import { FamilyNavigator } from './FamilyNavigator';
+import { PublicShareOverlay } from './PublicShareOverlay';
 import { screenOptions, Stack } from './stack';
+
+interface RootNavigatorProps {
+  engineStore: EngineStore;
+}
 
 const expiredSessionState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
@@ -33,7 +38,7 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
  * Shows the screens of the session's stage. Each stage has its own key, so its screens and history
  * unmount in the same render that takes their session or sync engine away.
  */
-export function RootNavigator({ engineStore }: { engineStore: EngineStore }): ReactElement {
+function SessionNavigator({ engineStore }: RootNavigatorProps): ReactElement {
   const session = useSession();
   const { engine } = useStore(engineStore);
   const theme = createNavigationTheme(useTheme());
@@ -71,5 +76,14 @@ export function RootNavigator({ engineStore }: { engineStore: EngineStore }): Re
         <FamilyNavigator />
       </NavigationContainer>
     </SyncEngineContext>
+  );
+}
+
+export function RootNavigator({ engineStore }: RootNavigatorProps): ReactElement {
+  return (
+    <>
+      <SessionNavigator engineStore={engineStore} />
+      <PublicShareOverlay />
+    </>
   );
 }

@@ -7,16 +7,12 @@ import { useTranslation } from 'react-i18next';
 import type { Book } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import type { SheetControlProps } from '../../components/Sheet';
-import { countEntriesByMember } from '../../domain/logEntries';
 import { showToast } from '../../state/toastStore';
 import { deleteBook } from '../../sync/actions/bookActions';
-import { useActiveMembers, useSyncStatus, useWriteContext } from '../../sync/hooks';
-import { MemberAvatar } from '../family/MemberAvatar';
-import { useLogEntries } from '../reading/useLogEntries';
+import { useSnapshot, useSyncStatus, useWriteContext } from '../../sync/hooks';
 import { useErrorText } from '../sync/useErrorText';
+import { DeletedHistoryCounts } from './DeletedHistoryCounts';
 
 interface DeleteBookSheetProps extends SheetControlProps {
   book: Book;
@@ -32,8 +28,7 @@ export function DeleteBookSheet({
   const navigation = useNavigation();
   const context = useWriteContext();
   const { isConnected } = useSyncStatus();
-  const logCounts = countEntriesByMember(useLogEntries(book.id));
-  const membersWithLogs = useActiveMembers().filter((member) => logCounts.has(member.id));
+  const { isHistoryLoaded } = useSnapshot();
   const deletion = useMutation({
     mutationFn: () => deleteBook(context, book.id),
     onSuccess: () => {
@@ -48,9 +43,9 @@ export function DeleteBookSheet({
       {...sheetProps}
       isDestructive
       title={t('books.delete.title', { title: book.title })}
-      message={t('books.delete.message')}
+      message={t('reviews.deleteBook.message')}
       confirmLabel={t('books.delete.confirm')}
-      isBusy={deletion.isPending}
+      isBusy={deletion.isPending || !isHistoryLoaded}
       error={isConnected ? errorText : t('errors.offline')}
       onConfirm={() => deletion.mutate()}
       alternative={
@@ -59,18 +54,7 @@ export function DeleteBookSheet({
         )
       }
     >
-      {membersWithLogs.length > 0 && (
-        <ListGroup caption={t('books.delete.logsCaption')}>
-          {membersWithLogs.map((member) => (
-            <ListRow
-              key={member.id}
-              leading={<MemberAvatar memberId={member.id} />}
-              title={member.display_name}
-              value={t('books.delete.logCount', { count: logCounts.get(member.id) ?? 0 })}
-            />
-          ))}
-        </ListGroup>
-      )}
+      <DeletedHistoryCounts bookId={book.id} />
     </ConfirmSheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { getMemberColor } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
@@ -11,12 +11,14 @@ interface AvatarProps {
   /** Selects the member colour. */
   colorIndex: number;
   size?: number;
+  /** A photo that covers the initial. */
+  imageUri?: string;
 }
 
 const INITIAL_SIZE_RATIO = 0.42;
 
-/** A decorative initial. Show the name beside it, or label the control around it. */
-export function Avatar({ name, colorIndex, size = 32 }: AvatarProps): ReactElement {
+/** A decorative initial or photo. Show the name beside it, or label the control around it. */
+export function Avatar({ name, colorIndex, size = 32, imageUri }: AvatarProps): ReactElement {
   const styles = useStyles();
   const [initial = ''] = Array.from(name.trim());
   const circleStyle = { width: size, height: size, backgroundColor: getMemberColor(colorIndex) };
@@ -32,11 +34,19 @@ export function Avatar({ name, colorIndex, size = 32 }: AvatarProps): ReactEleme
       >
         {initial.toUpperCase()}
       </Text>
+      {imageUri !== undefined && (
+        <Image source={{ uri: imageUri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ radii }) => ({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  circle: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
   initial: { fontFamily: fonts.semiBold },
 }));

@@ -1,4 +1,5 @@
-import type { AudioTrack, EpubFile } from '../api/types';
+import type { AudioTrack, Book, EpubFile, Member } from '../api/types';
+import { canManageBook } from './members';
 import { getRowsForBook, type Tables } from './tables';
 
 const MEGABYTE = 1024 * 1024;
@@ -9,6 +10,9 @@ export const MAX_IMAGE_BYTES = 20 * MEGABYTE;
 /** How much of a file `detectFileFormat` needs. */
 export const FILE_HEADER_BYTES = 12;
 
+export const FILE_KINDS = ['epub', 'audio', 'narration'] as const;
+
+export type FileKind = (typeof FILE_KINDS)[number];
 export type FileFormat = keyof typeof MAX_FILE_BYTES;
 export type StoredFile = EpubFile | AudioTrack;
 export type FileTables = Pick<Tables, 'epub_files' | 'audio_tracks'>;
@@ -30,6 +34,13 @@ export function isTrack(file: StoredFile): file is AudioTrack {
   return 'format' in file;
 }
 
+/** Besides those who manage the book, any member may rename or remove their own narration. */
+export function canEditFile(member: Member, book: Book, file: StoredFile): boolean {
+  const isOwnNarration =
+    isTrack(file) && file.kind === 'narration' && file.added_by_id === member.id;
+  return isOwnNarration || canManageBook(member, book);
+}
+
 export function getFileFormat(file: StoredFile): FileFormat {
   return isTrack(file) ? file.format : 'epub';
 }
@@ -40,6 +51,17 @@ export function findFile(tables: FileTables, fileId: string): StoredFile | undef
 
 export function findEpub(epubs: Tables['epub_files'], bookId: string): EpubFile | undefined {
   return getRowsForBook(epubs, bookId)[0];
+}
+
+/** A book's files of one kind, in no particular order. */
+export function listFilesOfKind(
+  tables: FileTables,
+  bookId: string,
+  kind: FileKind,
+): readonly StoredFile[] {
+  return kind === 'epub'
+    ? getRowsForBook(tables.epub_files, bookId)
+    : getRowsForBook(tables.audio_tracks, bookId).filter((track) => track.kind === kind);
 }
 
 export function sumFileBytes(files: readonly StoredFile[]): number {

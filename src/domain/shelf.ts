@@ -1,6 +1,7 @@
 import type { Book, ReadingState, ReadingStatus } from '../api/types';
+import type { FileTables } from './bookFiles';
 import { getBookFormats, type BookFormat } from './bookFormat';
-import type { Table } from './tables';
+import { EMPTY_TABLES, type Table } from './tables';
 
 export const SHELF_SORTS = ['added', 'activity', 'title', 'author'] as const;
 
@@ -35,13 +36,19 @@ export function countActiveFilters({ formats, addedById, isArchived }: ShelfFilt
   return [formats.length > 0, addedById !== null, isArchived].filter(Boolean).length;
 }
 
-export function filterBooks(books: readonly Book[], filter: ShelfFilter): Book[] {
+/** Only a filter with `formats` reads `files`. */
+export function filterBooks(
+  books: readonly Book[],
+  filter: ShelfFilter,
+  files: FileTables = EMPTY_TABLES,
+): Book[] {
   const { formats, addedById, isArchived } = filter;
   return books.filter(
     (book) =>
       book.is_archived === isArchived &&
       (addedById === null || book.added_by_id === addedById) &&
-      (formats.length === 0 || getBookFormats(book).some((format) => formats.includes(format))),
+      (formats.length === 0 ||
+        getBookFormats(book, files).some((format) => formats.includes(format))),
   );
 }
 

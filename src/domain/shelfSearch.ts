@@ -49,7 +49,7 @@ function getSearchText(book: Book): string {
   return text;
 }
 
-function getSearchTexts(books: readonly Book[]): string[] {
+export function getSearchTexts(books: readonly Book[]): string[] {
   let texts = searchTextsByList.get(books);
   if (!texts) {
     texts = books.map(getSearchText);

@@ -1,5 +1,4 @@
-import type { AudioTrack, Book, Member } from '../api/types';
-import { canManageBook } from './members';
+import type { AudioTrack } from '../api/types';
 import { getRowsForBook, type Table } from './tables';
 
 export const TRACK_KINDS = ['audio', 'narration'] as const;
@@ -75,13 +74,6 @@ export function calculateMovedOrder(
   const neighborId = peerIds[peerIds.indexOf(track.id) + step] ?? track.id;
   const swappedIds = { [track.id]: neighborId, [neighborId]: track.id };
   return tracks.map(({ id }) => swappedIds[id] ?? id);
-}
-
-/** Any member may rename or remove their own narration. */
-export function canEditTrack(member: Member, book: Book, track: AudioTrack): boolean {
-  return (
-    canManageBook(member, book) || (track.kind === 'narration' && track.added_by_id === member.id)
-  );
 }
 
 /** "4:05" or "1:02:03". */

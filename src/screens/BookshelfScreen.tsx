@@ -7,6 +7,7 @@ import { IconButton } from '../components/IconButton';
 import { ListScreen } from '../components/ListScreen';
 import { Touchable } from '../components/Touchable';
 import { useSheet } from '../components/useSheet';
+import { NarrationNotice } from '../features/audio/NarrationNotice';
 import { BookTile } from '../features/books/BookTile';
 import { ContinueReadingCard } from '../features/books/ContinueReadingCard';
 import { FirstSyncState } from '../features/books/FirstSyncState';
@@ -87,6 +88,8 @@ export function BookshelfScreen({ navigation }: TabScreenProps<'Bookshelf'>): Re
               book={book}
               state={states.get(book.id)}
               syncStatus={getSyncStatus(book.id)}
+              epub_files={tables.epub_files}
+              audio_tracks={tables.audio_tracks}
               width={coverWidth}
               offset={((index % columnCount) * columnGap) / columnCount}
               onOpen={openBook}
@@ -95,6 +98,7 @@ export function BookshelfScreen({ navigation }: TabScreenProps<'Bookshelf'>): Re
         }}
       >
         <SyncBanner />
+        <NarrationNotice />
         {!isShelfLoaded && (
           <FirstSyncState>
             <ShelfSkeleton />

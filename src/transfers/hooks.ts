@@ -8,8 +8,11 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { StoredFile } from '../domain/bookFiles';
 import { useDevice } from '../state/appServices';
 import type { DownloadsByFile } from './DownloadQueue';
+import { summarizeDownloads, type DownloadSummary } from './downloadSummary';
 import type { TransferService } from './TransferService';
 import type { Download, ImageKind, ImageSize, Upload } from './types';
 
@@ -44,6 +47,14 @@ export function useDownload(fileId: string | undefined): Download {
 /** Every download that is not `absent`. */
 export function useDownloads(): DownloadsByFile {
   return useStore(useTransfers().downloadQueue.store).downloads;
+}
+
+/** The joint state of downloading `files`. */
+export function useDownloadSummary(files: readonly StoredFile[]): DownloadSummary {
+  return useStore(
+    useTransfers().downloadQueue.store,
+    useShallow(({ downloads }) => summarizeDownloads(files, downloads)),
+  );
 }
 
 /** Lets a recycled list item show its image in its first render. */

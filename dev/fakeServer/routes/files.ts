@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
-import type { AudioTrack } from '../../../src/api/types';
 import {
+  canEditFile,
   detectFileFormat,
   FILE_HEADER_BYTES,
   findEpub,
   findFile,
-  isTrack,
   MAX_FILE_BYTES,
   MAX_FILE_NAME_LENGTH,
   type FileFormat,
@@ -15,7 +14,7 @@ import {
 } from '../../../src/domain/bookFiles';
 import { deleteFile, orderTracks, updateTrack } from '../../../src/domain/fileMutations';
 import { canManageBook } from '../../../src/domain/members';
-import { canEditTrack, MAX_TRACK_TITLE_LENGTH, TRACK_KINDS } from '../../../src/domain/tracks';
+import { MAX_TRACK_TITLE_LENGTH, TRACK_KINDS } from '../../../src/domain/tracks';
 import { createRequiredTextSchema, createTextSchema } from '../../../src/domain/validation';
 import { authorizeMember, getCaller } from '../authorization';
 import { RequestError } from '../errors';
@@ -26,7 +25,6 @@ const maxChunkBytes = 8 * 1024 * 1024;
 const signedUrlLifetimeMs = 12 * 60 * 60 * 1000;
 /** The fake server parses no audio, so it derives a duration from the size at 128 kbit/s. */
 const audioBytesPerSecond = 16_000;
-const emptyDictionary = Buffer.from('HLD1\0\0\0\0');
 
 const uploadQuerySchema = z.object({
   upload_id: idSchema,
@@ -53,9 +51,9 @@ export function authorizeBookChange({ store, member }: Membership, bookId: strin
   }
 }
 
-function authorizeTrackChange({ store, member }: Membership, track: AudioTrack): void {
-  if (!canEditTrack(member, store.getRow('books', track.book_id), track)) {
-    throw new RequestError('forbidden', `Member ${member.id} may not change track ${track.id}`);
+function authorizeFileChange({ store, member }: Membership, file: StoredFile): void {
+  if (!canEditFile(member, store.getRow('books', file.book_id), file)) {
+    throw new RequestError('forbidden', `Member ${member.id} may not change file ${file.id}`);
   }
 }
 
@@ -170,11 +168,6 @@ export function createFileRoutes(state: ServerState): Hono {
     return createContentResponse(context, contentsById.get(file.id) ?? Buffer.alloc(0));
   });
 
-  routes.get('/files/:fileId/dictionary', (context) => {
-    getCaller(state, context).store.getRow('epub_files', context.req.param('fileId'));
-    return createContentResponse(context, emptyDictionary);
-  });
-
   routes.post('/files/:fileId/url', (context) => {
     const caller = getCaller(state, context);
     const file = getFile(caller, context.req.param('fileId'));
@@ -191,8 +184,7 @@ export function createFileRoutes(state: ServerState): Hono {
     const caller = getCaller(state, context);
     authorizeMember(caller, validateInput(memberQuerySchema, context.req.query()).member_id);
     const file = getFile(caller, context.req.param('fileId'));
-    if (isTrack(file)) authorizeTrackChange(caller, file);
-    else authorizeBookChange(caller, file.book_id);
+    authorizeFileChange(caller, file);
     caller.store.write((draft) => deleteFile(draft, file.id));
     return context.body(null, 204);
   });
@@ -202,7 +194,7 @@ export function createFileRoutes(state: ServerState): Hono {
     const body = await readBody(context, trackUpdateSchema);
     authorizeMember(caller, body.member_id);
     const track = caller.store.getRow('audio_tracks', context.req.param('trackId'));
-    authorizeTrackChange(caller, track);
+    authorizeFileChange(caller, track);
     if (body.kind === 'audio') authorizeBookChange(caller, track.book_id);
     caller.store.write((draft) => updateTrack(draft, track.id, body));
     return context.body(null, 204);

@@ -23,7 +23,8 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
   const styles = useStyles();
   const { formatList } = useFormatters();
   const coverWidth = Math.min(MAX_COVER_WIDTH, Math.round(useContentWidth() / 3));
-  const adder = useSnapshot().tables.members.get(book.added_by_id);
+  const { tables } = useSnapshot();
+  const adder = tables.members.get(book.added_by_id);
   const unsyncedWrite = useUnsyncedWriteLookup()('books', book.id);
 
   const facts: string[] = [];
@@ -37,7 +38,7 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
         <BookCover bookId={book.id} title={book.title} width={coverWidth} />
         <View style={styles.texts}>
           <View style={styles.pills}>
-            {getBookFormats(book).map((format) => (
+            {getBookFormats(book, tables).map((format) => (
               <Pill key={format} label={t(`books.formats.${format}`)} />
             ))}
             {book.is_archived && <Pill label={t('books.detail.archived')} color="text" />}

@@ -8,7 +8,10 @@ import type { Book, ReadingState } from '../../api/types';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import type { FileTables } from '../../domain/bookFiles';
+import { listFileKinds } from '../../domain/bookFormat';
 import { createStyles } from '../../theme/createStyles';
+import { FILE_ICONS } from '../files/fileIcons';
 import { formatStatus, getVisibleProgress, StatusLabel } from '../reading/StatusLabel';
 import { BookCover } from './BookCover';
 
@@ -20,7 +23,7 @@ const syncMarkers = {
   failed: { icon: CircleAlert, color: 'error' },
 } as const;
 
-interface BookTileProps {
+interface BookTileProps extends FileTables {
   book: Book;
   state: ReadingState | undefined;
   syncStatus: keyof typeof syncMarkers | undefined;
@@ -34,6 +37,8 @@ export const BookTile = memo(function BookTile({
   book,
   state,
   syncStatus,
+  epub_files,
+  audio_tracks,
   width,
   offset,
   onOpen,
@@ -44,21 +49,30 @@ export const BookTile = memo(function BookTile({
   const progress = getVisibleProgress(state);
   const labelParts = [book.title, formatStatus(t, status, progress)];
   if (syncStatus) labelParts.push(t(`sync.${syncStatus}`));
+  const fileKinds = listFileKinds(book.id, { epub_files, audio_tracks });
   const positionStyle = { width, marginLeft: offset };
 
   return (
     <Touchable
       aria-label={labelParts.join(', ')}
+      accessibilityHint={fileKinds.map((kind) => t(`files.kinds.${kind}`)).join(', ')}
       onPress={() => onOpen(book.id)}
       style={[styles.tile, positionStyle]}
     >
       <View>
         <BookCover bookId={book.id} title={book.title} width={width} progress={progress} />
-        {syncStatus && (
-          <View style={styles.marker}>
-            <Icon {...syncMarkers[syncStatus]} size="xs" />
-          </View>
-        )}
+        <View style={styles.markers}>
+          {fileKinds.map((kind) => (
+            <View key={kind} style={styles.marker}>
+              <Icon icon={FILE_ICONS[kind]} size="xs" />
+            </View>
+          ))}
+          {syncStatus && (
+            <View style={styles.marker}>
+              <Icon {...syncMarkers[syncStatus]} size="xs" />
+            </View>
+          )}
+        </View>
       </View>
       <Text variant="label" numberOfLines={1} style={styles.title}>
         {book.title}
@@ -71,12 +85,15 @@ export const BookTile = memo(function BookTile({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: { gap: spacing.xxs, marginBottom: spacing.lg },
   title: { marginTop: 6 },
-  marker: {
+  markers: {
     position: 'absolute',
+    left: 0,
     right: 6,
     bottom: 10,
-    padding: 5,
-    borderRadius: radii.round,
-    backgroundColor: colors.card,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    gap: spacing.xxs,
   },
+  marker: { padding: 5, borderRadius: radii.round, backgroundColor: colors.card },
 }));

@@ -59,7 +59,11 @@ export function ShelfControls({ shelf, onOpenFilter }: ShelfControlsProps): Reac
   return (
     <View>
       <View style={styles.searchRow}>
-        <ShelfSearchField query={criteria.query} onChange={(query) => updateCriteria({ query })} />
+        <ShelfSearchField
+          query={criteria.query}
+          onChange={(query) => updateCriteria({ query })}
+          onFocus={shelf.prepareSearch}
+        />
         <IconButton
           icon={SlidersHorizontal}
           variant={filterCount > 0 ? 'tonal' : 'raised'}

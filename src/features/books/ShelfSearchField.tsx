@@ -12,13 +12,23 @@ import { useTheme } from '../../theme/ThemeProvider';
 interface ShelfSearchFieldProps {
   query: string;
   onChange: (query: string) => void;
+  onFocus: () => void;
 }
 
-export function ShelfSearchField({ query, onChange }: ShelfSearchFieldProps): ReactElement {
+export function ShelfSearchField({
+  query,
+  onChange,
+  onFocus,
+}: ShelfSearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    onFocus();
+  }
 
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
@@ -35,7 +45,7 @@ export function ShelfSearchField({ query, onChange }: ShelfSearchFieldProps): Re
         autoCorrect={false}
         value={query}
         onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
       />

@@ -13,7 +13,7 @@ import {
   type ShelfSort,
   type StatesByBook,
 } from '../../domain/shelf';
-import { searchBooks } from '../../domain/shelfSearch';
+import { getSearchTexts, searchBooks } from '../../domain/shelfSearch';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCurrentMemberId, useSnapshot } from '../../sync/hooks';
 
@@ -31,6 +31,8 @@ export interface Shelf {
   updateCriteria(changes: Partial<ShelfCriteria>): void;
   /** Clears the search and every filter, and keeps the sort. */
   clearCriteria(): void;
+  /** Folds the books' text ahead of the first keystroke. */
+  prepareSearch(): void;
   hasCriteria: boolean;
   /** The books that match every criterion, in order. */
   books: readonly Book[];
@@ -46,7 +48,9 @@ const CLEARED_CRITERIA = { query: '', status: 'all', filter: DEFAULT_SHELF_FILTE
 
 /** Each step is memoized on its own inputs, so a keystroke neither sorts nor filters again. */
 export function useShelf(): Shelf {
-  const { books: bookTable, reading_states: stateTable, reading_logs: logs } = useSnapshot().tables;
+  const { tables } = useSnapshot();
+  const { books: bookTable, reading_states: stateTable, reading_logs: logs } = tables;
+  const { epub_files, audio_tracks } = tables;
   const memberId = useCurrentMemberId();
   const { locale } = useFormatters();
   const [criteria, setCriteria] = useState<ShelfCriteria>({ ...CLEARED_CRITERIA, sort: 'added' });
@@ -60,7 +64,10 @@ export function useShelf(): Shelf {
     () => sortBooks([...bookTable.values()], sort, sortStates, locale),
     [bookTable, sort, sortStates, locale],
   );
-  const filteredBooks = useMemo(() => filterBooks(sortedBooks, filter), [sortedBooks, filter]);
+  const filteredBooks = useMemo(
+    () => filterBooks(sortedBooks, filter, { epub_files, audio_tracks }),
+    [sortedBooks, filter, epub_files, audio_tracks],
+  );
   const booksByStatus = useMemo(() => {
     const matches = searchBooks(filteredBooks, query);
     return { all: matches, ...groupBooksByStatus(matches, states) };
@@ -78,6 +85,7 @@ export function useShelf(): Shelf {
     criteria,
     updateCriteria: (changes) => setCriteria((previous) => ({ ...previous, ...changes })),
     clearCriteria: () => setCriteria({ ...CLEARED_CRITERIA, sort }),
+    prepareSearch: () => void getSearchTexts(filteredBooks),
     hasCriteria: query.trim() !== '' || status !== 'all' || countActiveFilters(filter) > 0,
     books: booksByStatus[status],
     booksByStatus,

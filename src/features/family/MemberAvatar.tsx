@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Avatar } from '../../components/Avatar';
 import { useSnapshot } from '../../sync/hooks';
+import { useOwnerImageUri } from '../../transfers/hooks';
 import { useMemberColorIndex } from './useMemberColorIndex';
 
 interface MemberAvatarProps {
@@ -12,5 +13,13 @@ interface MemberAvatarProps {
 export function MemberAvatar({ memberId, size }: MemberAvatarProps): ReactElement {
   const member = useSnapshot().tables.members.get(memberId);
   const colorIndex = useMemberColorIndex(memberId);
-  return <Avatar name={member?.display_name ?? ''} colorIndex={colorIndex} size={size} />;
+  const imageUri = useOwnerImageUri('avatar', memberId);
+  return (
+    <Avatar
+      name={member?.display_name ?? ''}
+      colorIndex={colorIndex}
+      size={size}
+      imageUri={imageUri}
+    />
+  );
 }

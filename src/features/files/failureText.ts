@@ -6,8 +6,15 @@ import type { FileRefusal } from './pickBookFiles';
 
 /** The text for a failed transfer or a refused file. */
 export function getFailureText(t: TFunction, cause: FileRefusal['cause']): string {
-  const isLocal = cause === 'disk_full' || cause === 'file_unreadable' || cause === 'second_epub';
-  return isLocal ? t(`files.failures.${cause}`) : getApiErrorText(t, cause);
+  switch (cause) {
+    case 'disk_full':
+    case 'file_unreadable':
+    case 'second_epub':
+    case 'epub_forbidden':
+      return t(`files.failures.${cause}`);
+    default:
+      return getApiErrorText(t, cause);
+  }
 }
 
 /** The text for a rejected pick or enqueue, or undefined while `error` is null. */

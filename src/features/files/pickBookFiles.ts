@@ -31,7 +31,7 @@ export interface PickedEpub {
 export interface FileRefusal {
   fileName: string;
   /** `second_epub`: a book has one EPUB, and an earlier file of the same selection is one. */
-  cause: TransferFailure | 'second_epub';
+  cause: TransferFailure | 'second_epub' | 'epub_forbidden';
 }
 
 /** The caller enqueues each file or removes it. What is left goes when the app next starts. */

@@ -12,7 +12,8 @@ import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { useUnsyncedWriteLookup } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
-import { MemberAvatar } from '../family/MemberAvatar';
+import { AvatarButton } from '../files/AvatarButton';
+import { FailedUploadAlert } from '../files/FailedUploadAlert';
 import { FailedWriteActions } from '../sync/FailedWriteActions';
 import { WriteStatusPill } from '../sync/WriteStatusPill';
 import { EditInterestsSheet } from './EditInterestsSheet';
@@ -36,7 +37,7 @@ export function AccountCard({ member, email }: AccountCardProps): ReactElement {
   return (
     <Card>
       <View style={styles.row}>
-        <MemberAvatar memberId={member.id} size={56} />
+        <AvatarButton memberId={member.id} />
         <View style={styles.identity}>
           <Text variant="barTitle">{member.display_name}</Text>
           <Text variant="small" color="textSecondary" numberOfLines={1}>
@@ -53,6 +54,7 @@ export function AccountCard({ member, email }: AccountCardProps): ReactElement {
         />
       </View>
       <FailedWriteActions write={unsyncedWrite} />
+      <FailedUploadAlert ownerId={member.id} />
       <View style={styles.interests}>
         <View style={styles.row}>
           <Text role="heading" variant="caption" color="textSecondary" style={styles.caption}>

@@ -23,6 +23,7 @@ export const files = {
   failures: {
     disk_full: 'This device is out of space. Free some up and try again.',
     file_unreadable: 'This file could not be read on this device.',
+    epub_forbidden: 'Only the family’s owner or whoever added this book can add its EPUB.',
     second_epub: 'A book can have only one EPUB.',
   },
   photo: {
@@ -41,7 +42,8 @@ export const files = {
     addHint: 'Read or listen in the app',
     manage: 'Manage',
     view: 'See all',
-    open: 'Open files',
+    manageFiles: 'Manage files',
+    viewFiles: 'See all files',
   },
   upload: {
     heading: 'Uploads',
@@ -73,7 +75,7 @@ export const files = {
     add: 'Add files',
     addNarration: 'Add narration files',
     limits: 'EPUB up to 100 MB. MP3 or M4A up to 500 MB a track.',
-    epubForbidden: 'Only the family’s owner or whoever added this book can add its EPUB.',
+    trackLimits: 'MP3 or M4A, up to 500 MB a track.',
     emptyTitle: 'No files yet',
     emptyMessage: 'Add an EPUB to read this book here, or audio tracks to listen to it.',
     emptyNarration: 'Add a recording of this book, and the whole family can listen to it.',
@@ -93,7 +95,6 @@ export const files = {
     title: 'Track title',
     markAs: { audio: 'Mark as audiobook', narration: 'Mark as narration' },
     reorder: 'Reorder',
-    reorderDone: 'Done',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
   },

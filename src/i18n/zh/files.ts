@@ -19,6 +19,7 @@ export const files: ChineseTranslation<typeof english> = {
   failures: {
     disk_full: '本机存储空间不足，请清理后重试。',
     file_unreadable: '无法在本机读取这个文件。',
+    epub_forbidden: '只有家庭管理员或添加这本书的人可以添加 EPUB。',
     second_epub: '一本书只能有一个 EPUB。',
   },
   photo: {
@@ -36,7 +37,8 @@ export const files: ChineseTranslation<typeof english> = {
     addHint: '在应用里阅读或收听',
     manage: '管理',
     view: '查看全部',
-    open: '打开文件列表',
+    manageFiles: '管理文件',
+    viewFiles: '查看全部文件',
   },
   upload: {
     heading: '上传',
@@ -63,7 +65,7 @@ export const files: ChineseTranslation<typeof english> = {
     add: '添加文件',
     addNarration: '添加朗读文件',
     limits: 'EPUB 最大 100 MB；MP3、M4A 每段最大 500 MB。',
-    epubForbidden: '只有家庭管理员或添加这本书的人可以添加 EPUB。',
+    trackLimits: 'MP3、M4A 每段最大 500 MB。',
     emptyTitle: '还没有文件',
     emptyMessage: '添加 EPUB 就能在这里阅读，添加音频就能收听。',
     emptyNarration: '添加这本书的朗读录音，全家都能收听。',
@@ -81,7 +83,6 @@ export const files: ChineseTranslation<typeof english> = {
     title: '音频标题',
     markAs: { audio: '标为有声书', narration: '标为家人朗读' },
     reorder: '排序',
-    reorderDone: '完成',
     moveUp: '上移{{name}}',
     moveDown: '下移{{name}}',
   },

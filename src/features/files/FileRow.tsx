@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { createStyles } from '../../theme/createStyles';
+
+export interface FileRowProps {
+  title: string;
+  icon?: LucideIcon;
+  /** Takes the place of `icon`. */
+  leading?: ReactNode;
+  /** Shown below the title. */
+  details?: ReactNode;
+  /** Icon buttons. */
+  actions?: ReactNode;
+  /** Shown below the row at its full width, such as a progress bar. */
+  children?: ReactNode;
+}
+
+/** The layout of a row about a file, for a `ListGroup`. */
+export function FileRow({
+  title,
+  icon,
+  leading,
+  details,
+  actions,
+  children,
+}: FileRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID="file-row" style={styles.container}>
+      <View style={styles.row}>
+        {leading}
+        {icon && (
+          <View style={styles.iconTile}>
+            <Icon icon={icon} size="sm" color="accentText" />
+          </View>
+        )}
+        <View style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {title}
+          </Text>
+          <View style={styles.details}>{details}</View>
+        </View>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  container: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: 10 },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  iconTile: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.track,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  actions: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+}));

@@ -15,9 +15,8 @@ import {
 } from './apiActions';
 import { demoFamilyName, demoInvitees, demoOwner, demoPassword, type DemoMember } from './members';
 import { planLogs } from './planLogs';
-
-const dateFormat = 'YYYY-MM-DD';
-const readingHour = 19;
+import { seedContent } from './seedContent';
+import { dateFormat, getWriteTime } from './writeTime';
 
 export interface DemoFamilyOptions {
   /** Makes the e-mail addresses unique: `anna+TAG@reed.example`. */
@@ -44,14 +43,6 @@ function signUpDemoMember(
     password: demoPassword,
     displayName,
   });
-}
-
-function getWriteTime(today: string, daysAgo: number): { date: string; changed_at: string } {
-  const evening = moment(today, dateFormat).subtract(daysAgo, 'days').hour(readingHour);
-  return {
-    date: evening.format(dateFormat),
-    changed_at: moment.min(evening, moment()).toISOString(),
-  };
 }
 
 /** Members add their books in turn, so that the shelf mixes them. Resolves with ids by title. */
@@ -93,7 +84,7 @@ async function seedReadings(
   }
 }
 
-/** Creates the Reed family, its shelf and ten weeks of logs through the API. */
+/** Creates the Reed family, its shelf, ten weeks of logs and its other content through the API. */
 export async function seedDemoFamily(
   server: ServerAddress,
   { emailTag, today = moment().format(dateFormat) }: DemoFamilyOptions = {},
@@ -120,9 +111,20 @@ export async function seedDemoFamily(
     return bookId;
   }
 
-  await Promise.all(
-    [...members].map(([demoMember, member]) => seedReadings(member, demoMember, getBookId, today)),
-  );
+  function getMember(email: string): ApiMember {
+    const [, member] = [...members].find(([demoMember]) => demoMember.email === email) ?? [];
+    if (!member) {
+      throw new Error(`The demo family has no member with email "${email}"`);
+    }
+    return member;
+  }
+
+  await Promise.all([
+    ...[...members].map(([demoMember, member]) =>
+      seedReadings(member, demoMember, getBookId, today),
+    ),
+    seedContent({ owner, today, getMember, getBookId }),
+  ]);
   return { owner, members: [...members.values()], inviteCode, getBookId };
 }
 

@@ -6,9 +6,13 @@ import { createBookRoutes } from './routes/books';
 import { createCatalogRoutes } from './routes/catalog';
 import { createDictionaryRoutes } from './routes/dictionary';
 import { createFamilyRoutes } from './routes/families';
+import { createFileRoutes } from './routes/files';
+import { createImageRoutes } from './routes/images';
 import { createMemberRoutes } from './routes/members';
 import { createPositionRoutes } from './routes/positions';
 import { createReadingRoutes } from './routes/reading';
+import { createReviewRoutes } from './routes/reviews';
+import { createShareRoutes } from './routes/shares';
 import { createSyncRoutes } from './routes/sync';
 import { createWordRoutes } from './routes/words';
 import type { ServerState } from './serverState';
@@ -51,9 +55,13 @@ function createApp(state: ServerState): Hono {
     .route('/', createBookRoutes(state))
     .route('/', createReadingRoutes(state))
     .route('/', createPositionRoutes(state))
+    .route('/', createDictionaryRoutes(state))
+    .route('/', createFileRoutes(state))
+    .route('/', createImageRoutes(state))
+    .route('/', createReviewRoutes(state))
+    .route('/', createShareRoutes(state))
     .route('/', createWordRoutes(state))
     .route('/', createCatalogRoutes(state))
-    .route('/', createDictionaryRoutes(state))
     .route('/', createSyncRoutes(state))
     .notFound(() => new RequestError('not_found', 'No route matches the path').toResponse())
     .onError((error) => {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,8 @@ import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { findEpub } from '../../domain/bookFiles';
+import { useSnapshot } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { BookCover } from './BookCover';
 
@@ -19,6 +23,7 @@ interface ContinueReadingCardProps {
   onLogSession: () => void;
 }
 
+/** Opens the reader for a book with an EPUB. `onOpen` and `onLogSession` serve any other book. */
 export function ContinueReadingCard({
   book,
   progress,
@@ -27,6 +32,9 @@ export function ContinueReadingCard({
 }: ContinueReadingCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
+  const hasEpub = findEpub(useSnapshot().tables.epub_files, book.id) !== undefined;
+  const openReader = (): void => navigation.navigate('Reader', { bookId: book.id });
   const caption = t('books.shelf.continueReading');
   const percentage = t('reading.progress.percent', { percent: progress });
 
@@ -34,7 +42,7 @@ export function ContinueReadingCard({
     <Card style={styles.card}>
       <Touchable
         aria-label={`${caption}: ${book.title}, ${percentage}`}
-        onPress={onOpen}
+        onPress={hasEpub ? openReader : onOpen}
         style={styles.summary}
       >
         <BookCover bookId={book.id} title={book.title} width={40} />
@@ -55,9 +63,9 @@ export function ContinueReadingCard({
       </Touchable>
       <IconButton
         variant="accent"
-        icon={Timer}
-        label={t('books.shelf.logSessionFor', { title: book.title })}
-        onPress={onLogSession}
+        icon={hasEpub ? BookOpen : Timer}
+        label={t(hasEpub ? 'reading.readBook' : 'books.shelf.logSessionFor', { title: book.title })}
+        onPress={hasEpub ? openReader : onLogSession}
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Book, ReadingLog } from '../../api/types';
@@ -9,7 +9,9 @@ import { removeLog } from '../../sync/actions/readingActions';
 import { useWriteContext } from '../../sync/hooks';
 import { ConfirmActionSheet } from '../sync/ConfirmActionSheet';
 import { LogSessionSheet } from './LogSessionSheet';
+import { useLogEntries } from './useLogEntries';
 
+/** Deletes `log`, and the automatic logs that are merged with it. */
 function DeleteLogSheet({
   log,
   ...sheetProps
@@ -17,6 +19,13 @@ function DeleteLogSheet({
   const { t } = useTranslation();
   const { formatDate, formatMinutes } = useFormatters();
   const context = useWriteContext();
+  const entries = useLogEntries(log.book_id);
+  // The entry is gone from `entries` while the sheet closes.
+  const [entry] = useState(() => entries.find(({ logs }) => logs.some(({ id }) => id === log.id)));
+
+  async function removeLogs(): Promise<void> {
+    for (const entryLog of entry?.logs ?? []) await removeLog(context, entryLog);
+  }
 
   return (
     <ConfirmActionSheet
@@ -24,12 +33,12 @@ function DeleteLogSheet({
       isDestructive
       title={t('reading.deleteLog.title')}
       message={t('reading.deleteLog.message', {
-        duration: formatMinutes(log.seconds / 60),
+        duration: formatMinutes(entry?.minutes ?? 0),
         date: formatDate(log.date),
       })}
       confirmLabel={t('common.delete')}
       successMessage={t('reading.deleteLog.done')}
-      action={() => removeLog(context, log)}
+      action={removeLogs}
     />
   );
 }
@@ -39,13 +48,14 @@ interface LogEditorProps {
   editor: SheetController<ReadingLog>;
 }
 
-/** The sheet that edits a manual log, and the confirmation that its Delete leads to. */
+/** Edits or deletes a manual log. An automatic log can only be deleted. */
 export function LogEditor({ book, editor }: LogEditorProps): ReactElement {
   const deleteSheet = useSheet<ReadingLog>();
   const log = editor.value;
   return (
     <>
-      {log && (
+      {log && log.source !== 'manual' && <DeleteLogSheet {...editor.sheetProps} log={log} />}
+      {log?.source === 'manual' && (
         <LogSessionSheet
           {...editor.sheetProps}
           book={book}

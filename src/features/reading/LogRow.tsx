@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,7 +33,7 @@ export function LogRow({ entry, today, isFirst, isLast, onEdit }: LogRowProps): 
   const [log] = entry.logs;
   const member = useSnapshot().tables.members.get(log.member_id);
   const isOwn = log.member_id === useCurrentMemberId();
-  const isEditable = isOwn && log.source === 'manual';
+  const isManual = log.source === 'manual';
   const writes = entry.logs.map(({ id }) => findUnsyncedWrite('reading_logs', id));
   const failedWrite = writes.find((queued) => queued?.status === 'failed');
 
@@ -58,15 +59,15 @@ export function LogRow({ entry, today, isFirst, isLast, onEdit }: LogRowProps): 
         </Text>
       </View>
       <WriteStatusPill write={failedWrite ?? writes.find(Boolean)} />
-      {isEditable && <Icon icon={ChevronRight} size="sm" color="textSecondary" />}
+      {isOwn && <Icon icon={isManual ? ChevronRight : Trash} size="sm" color="textSecondary" />}
     </>
   );
 
   return (
     <View testID="log-row" style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
-      {isEditable ? (
+      {isOwn ? (
         <Touchable
-          accessibilityHint={t('reading.logs.editHint')}
+          accessibilityHint={t(isManual ? 'reading.logs.editHint' : 'reading.logs.deleteHint')}
           onPress={() => onEdit(log)}
           style={styles.row}
         >

@@ -4,16 +4,14 @@ import { View } from 'react-native';
 
 import type { Book, ReadingState } from '../../api/types';
 import { Card } from '../../components/Card';
-import { Pill } from '../../components/Pill';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { summarizeReading } from '../../domain/readingSummary';
-import { useFormatters } from '../../i18n/useFormatters';
-import { useToday } from '../../state/useToday';
 import { useSnapshot, useUnsyncedWriteLookup } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { WriteStatusPill } from '../sync/WriteStatusPill';
+import { ReadingFacts } from './ReadingFacts';
 
 interface ProgressCardProps {
   book: Book;
@@ -26,10 +24,8 @@ export function ProgressCard({ book, state, children }: ProgressCardProps): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { formatMinutes, formatRelativeDate } = useFormatters();
-  const today = useToday();
   const unsyncedWrite = useUnsyncedWriteLookup()('reading_states', state.id);
-  const { page, minutes, timesRead, finishedOn } = summarizeReading(useSnapshot().tables, state);
+  const { page } = summarizeReading(useSnapshot().tables, state);
 
   function getPositionText(): string {
     if (state.status === 'finished') return t('reading.statuses.finished');
@@ -40,12 +36,6 @@ export function ProgressCard({ book, state, children }: ProgressCardProps): Reac
     const isStarted = state.status !== 'want' || state.progress_pct > 0;
     return isStarted ? t('reading.progress.label') : t('reading.progress.notStarted');
   }
-
-  const facts: string[] = [];
-  const latestDate = finishedOn ?? state.last_read_on;
-  if (latestDate !== null) facts.push(formatRelativeDate(latestDate, today));
-  if (minutes > 0)
-    facts.push(t('reading.progress.timeSpent', { duration: formatMinutes(minutes) }));
 
   return (
     <Card style={styles.card}>
@@ -65,16 +55,7 @@ export function ProgressCard({ book, state, children }: ProgressCardProps): Reac
           fillColor={state.status === 'finished' ? colors.success : undefined}
           style={styles.bar}
         />
-        {(facts.length > 0 || timesRead > 0) && (
-          <View style={styles.row}>
-            <Text variant="mono" color="textSecondary" style={styles.growing}>
-              {facts.join(' · ')}
-            </Text>
-            {timesRead > 0 && (
-              <Pill color="success" label={t('reading.progress.timesRead', { count: timesRead })} />
-            )}
-          </View>
-        )}
+        <ReadingFacts state={state} />
       </View>
       {children}
     </Card>

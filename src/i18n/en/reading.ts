@@ -1,6 +1,8 @@
 export const reading = {
   statuses: { want: 'Want', reading: 'Reading', paused: 'Paused', finished: 'Finished' },
   statusWithProgress: '{{status}} {{percent}}%',
+  read: 'Read',
+  readBook: 'Read {{title}}',
   statusLabel: 'Your status',
   saveFailed: 'This could not be saved on your device. Free up some space and try again.',
   progress: {
@@ -28,6 +30,7 @@ export const reading = {
     toPercent: 'to {{percent}}%',
     sources: { reader: 'in the reader', audio: 'listening' },
     editHint: 'Edits or deletes this log',
+    deleteHint: 'Deletes this log',
   },
   session: {
     title: 'Log session',

@@ -4,6 +4,8 @@ import type { ChineseTranslation } from '../types';
 export const reading: ChineseTranslation<typeof english> = {
   statuses: { want: '想读', reading: '在读', paused: '暂停', finished: '读完' },
   statusWithProgress: '{{status}} {{percent}}%',
+  read: '阅读',
+  readBook: '阅读《{{title}}》',
   statusLabel: '我的状态',
   saveFailed: '无法保存到这台设备。请清理一些空间后重试。',
   progress: {
@@ -30,6 +32,7 @@ export const reading: ChineseTranslation<typeof english> = {
     toPercent: '读到 {{percent}}%',
     sources: { reader: '在阅读器中', audio: '听书' },
     editHint: '编辑或删除这条记录',
+    deleteHint: '删除这条记录',
   },
   session: {
     title: '记录阅读',

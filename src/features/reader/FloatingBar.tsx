@@ -1,0 +1,170 @@
+import Slider from '@react-native-community/slider';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import List from 'lucide-react-native/icons/list';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+
+import { FadeInView } from '../../components/FadeInView';
+import { Text } from '../../components/Text';
+import type { ReaderSettings } from '../../domain/readerSettings';
+import type { ReaderHost } from '../../epub/ReaderHost';
+import type { ReaderLocation } from '../../epub/readerProtocol';
+import { createStyles } from '../../theme/createStyles';
+import type { ReaderTheme } from '../../theme/readerThemes';
+import { useTheme } from '../../theme/ThemeProvider';
+import { sizes, spacing } from '../../theme/tokens';
+import { BarButton } from './BarButton';
+import { useProgressText } from './useProgressText';
+
+const MAX_BAR_WIDTH = 520;
+const LINE_HEIGHT_RATIO = 1.3;
+/** The width of "100% · 12 min left" in the monospaced font, as a multiple of the font size. */
+const PROGRESS_TEXT_WIDTH_EM = 10.8;
+
+export type BarAction = 'close' | 'contents' | 'search' | 'settings';
+
+interface FloatingBarProps extends Pick<ViewProps, 'onLayout'> {
+  host: ReaderHost;
+  location: ReaderLocation;
+  /** The chapter's label, or the book's title where there is none. */
+  title: string;
+  settings: ReaderSettings;
+  theme: ReaderTheme;
+  bottom: number;
+  isRightToLeft: boolean;
+  onAction: (action: BarAction) => void;
+}
+
+export function FloatingBar({
+  host,
+  location,
+  title,
+  settings,
+  theme,
+  bottom,
+  isRightToLeft,
+  onAction,
+  onLayout,
+}: FloatingBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const progressText = useProgressText(location, 'short');
+  const [draggedPercent, setDraggedPercent] = useState<number | null>(null);
+  const width = Math.min(useWindowDimensions().width - 2 * spacing.md, MAX_BAR_WIDTH);
+  const fontSize = settings.barFontSize;
+  const isSummaryInline =
+    fontSize * PROGRESS_TEXT_WIDTH_EM <= width - 4 * sizes.touchTarget - spacing.sm;
+
+  const frameStyle = { bottom, width };
+  const surfaceStyle = {
+    backgroundColor: theme.bar,
+    borderColor: theme.border,
+    opacity: settings.overlayOpacity,
+  };
+  const fontStyle = { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
+  const titleStyle = { ...fontStyle, color: theme.text };
+  const progressStyle = { ...fontStyle, color: theme.textSecondary };
+
+  function handleSlidingComplete(percentage: number): void {
+    setDraggedPercent(null);
+    host.goTo({ percentage });
+  }
+
+  // The member sets this text's size here, so the system font scale does not multiply it.
+  const summary = (
+    <View
+      accessible
+      accessibilityActions={[
+        { name: 'next', label: t('reader.bar.nextPage') },
+        { name: 'previous', label: t('reader.bar.previousPage') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        host.turnPage(nativeEvent.actionName === 'previous' ? 'previous' : 'next')
+      }
+      style={isSummaryInline ? styles.inlineSummary : styles.stackedSummary}
+    >
+      <Text
+        variant="label"
+        isCentered
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={titleStyle}
+      >
+        {title}
+      </Text>
+      <Text
+        testID="reader-progress"
+        variant="mono"
+        isCentered
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={progressStyle}
+      >
+        {draggedPercent === null ? progressText : t('reader.bar.goTo', { percent: draggedPercent })}
+      </Text>
+    </View>
+  );
+
+  function renderButton(action: BarAction, icon: typeof List): ReactElement {
+    const label = t(`reader.bar.${action}`);
+    return (
+      <BarButton icon={icon} label={label} color={theme.text} onPress={() => onAction(action)} />
+    );
+  }
+
+  return (
+    <FadeInView testID="reader-bar" onLayout={onLayout} style={[styles.bar, frameStyle]}>
+      <View
+        testID="reader-bar-surface"
+        style={[StyleSheet.absoluteFill, styles.surface, surfaceStyle]}
+      />
+      {!isSummaryInline && summary}
+      <View style={styles.sliderRow}>
+        <Slider
+          aria-label={t('reader.bar.position')}
+          tapToSeek
+          inverted={isRightToLeft}
+          maximumValue={100}
+          step={1}
+          value={location.percentage}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={theme.border}
+          thumbTintColor={colors.accent}
+          onValueChange={(percentage) => setDraggedPercent(Math.round(percentage))}
+          onSlidingComplete={handleSlidingComplete}
+          style={styles.slider}
+        />
+      </View>
+      <View style={styles.buttons}>
+        {renderButton('close', ChevronLeft)}
+        {renderButton('contents', List)}
+        {isSummaryInline && summary}
+        {renderButton('search', Search)}
+        {renderButton('settings', ALargeSmall)}
+      </View>
+    </FadeInView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+  surface: {
+    borderRadius: radii.card,
+    borderWidth: sizes.border,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  sliderRow: { marginBottom: -spacing.sm, paddingHorizontal: spacing.md },
+  slider: { height: sizes.touchTarget },
+  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  inlineSummary: { flex: 1 },
+  stackedSummary: { marginBottom: -spacing.sm, paddingHorizontal: spacing.md, paddingTop: 10 },
+}));

@@ -18,7 +18,7 @@ export function EditBookScreen({ navigation, route }: RootScreenProps<'EditBook'
     <BookForm
       book={book}
       saveBook={async (fields) => {
-        // The form splits an author's name at a comma, which is not an edit by the member.
+        // The form may normalize a stored value, which is not an edit by the member.
         const initialFields = bookFormSchema.safeParse(createBookFormInput(book)).data;
         await editBook(context, { ...book, ...initialFields }, fields);
         return book.id;

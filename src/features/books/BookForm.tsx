@@ -13,12 +13,28 @@ import { InlineAlert } from '../../components/InlineAlert';
 import { Screen } from '../../components/Screen';
 import { useSheet } from '../../components/useSheet';
 import { bookFormSchema, createBookFormInput, type BookFormOutput } from '../../domain/bookForm';
+import { showToast } from '../../state/toastStore';
+import { useWriteContext } from '../../sync/hooks';
+import { useTransfers } from '../../transfers/hooks';
+import { createDraftFromFiles } from '../catalog/bookDrafts';
+import { saveAttachments } from '../catalog/saveAttachments';
+import { useBookAttachments } from '../catalog/useBookAttachments';
+import { useFilePicker } from '../catalog/useFilePicker';
+import type { PickedBookFiles } from '../files/pickBookFiles';
+import { BookFormCover } from './BookFormCover';
+import { BookFormDuplicateWarning } from './BookFormDuplicateWarning';
 import { BookFormFields } from './BookFormFields';
-import { CoverPreview, DuplicateWarning } from './BookFormPreview';
+import { BookFormFiles } from './BookFormFiles';
 
 interface BookFormProps {
   /** The book to edit. Without one, the form adds a book. */
   book?: Book;
+  /** Pre-fills a new book. */
+  draft?: Partial<Book>;
+  /** Attached to a new book from the start. The form takes ownership of them. */
+  initialFiles?: PickedBookFiles;
+  /** Shown above the form. */
+  notice?: string;
   /** Resolves with the book's id. */
   saveBook: (fields: BookFormOutput) => Promise<string>;
   /** Called once the screen can be left without a question. */
@@ -26,19 +42,51 @@ interface BookFormProps {
 }
 
 /** The whole screen of Add Book and Edit Book. */
-export function BookForm({ book, saveBook, onSaved }: BookFormProps): ReactElement {
+export function BookForm({
+  book,
+  draft,
+  initialFiles,
+  notice,
+  saveBook,
+  onSaved,
+}: BookFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const context = useWriteContext();
+  const transfers = useTransfers();
+  const editor = useBookAttachments(initialFiles);
   const discardSheet = useSheet<NavigationAction>();
   const form = useForm({
     resolver: zodResolver(bookFormSchema),
-    defaultValues: createBookFormInput(book),
+    defaultValues: createBookFormInput(book ?? draft),
   });
-  const saving = useMutation({ mutationFn: saveBook });
+
+  function attachFiles(picked: PickedBookFiles): void {
+    editor.addFiles(picked);
+    const fileInput = createBookFormInput(createDraftFromFiles(picked));
+    for (const name of ['title', 'authors'] as const) {
+      if (form.getValues(name).trim() === '' && fileInput[name] !== '') {
+        form.setValue(name, fileInput[name], { shouldDirty: true, shouldValidate: true });
+      }
+    }
+  }
+
+  async function saveForm(fields: BookFormOutput): Promise<string> {
+    const bookId = await saveBook(fields);
+    const failureCount = await saveAttachments(context, transfers, bookId, editor.attachments);
+    if (failureCount > 0) showToast({ tone: 'error', message: t('books.form.attachFailed') });
+    return bookId;
+  }
+
+  const picker = useFilePicker(attachFiles);
+  const saving = useMutation({ mutationFn: saveForm });
   const savedBookId = saving.data;
   const isBusy = form.formState.isSubmitting || saving.isPending || saving.isSuccess;
+  const hasChanges = form.formState.isDirty || editor.hasChanges;
 
-  usePreventRemove(form.formState.isDirty && !saving.isSuccess, ({ data }) => {
+  usePreventRemove(hasChanges && !saving.isSuccess, ({ data }) => {
+    // Leaving would remove files that are on their way into the upload queue.
+    if (saving.isPending) return;
     Keyboard.dismiss();
     discardSheet.open(data.action);
   });
@@ -50,11 +98,12 @@ export function BookForm({ book, saveBook, onSaved }: BookFormProps): ReactEleme
 
   const footer = (
     <>
-      {!book && !isBusy && <DuplicateWarning control={form.control} />}
+      {!book && !isBusy && <BookFormDuplicateWarning control={form.control} />}
       <InlineAlert message={saving.isError ? t('books.form.saveFailed') : undefined} />
       <Button
         label={book ? t('common.save') : t('books.form.add')}
         isBusy={isBusy}
+        isDisabled={picker.isReading}
         onPress={form.handleSubmit((fields) => saving.mutate(fields))}
       />
     </>
@@ -69,8 +118,16 @@ export function BookForm({ book, saveBook, onSaved }: BookFormProps): ReactEleme
         footer={footer}
         onBack={() => navigation.goBack()}
       >
-        <CoverPreview control={form.control} />
-        <BookFormFields form={form} isNewBook={!book} />
+        <InlineAlert tone="info" message={notice} />
+        <BookFormCover control={form.control} bookId={book?.id} editor={editor} />
+        {!book && (
+          <BookFormFiles
+            editor={editor}
+            picker={picker}
+            initialRefusals={initialFiles?.refusals ?? []}
+          />
+        )}
+        <BookFormFields form={form} hasAutoFocus={!book && !draft?.title} />
       </Screen>
       {blockedAction && (
         <ConfirmSheet

@@ -11,10 +11,10 @@ import { LIMITS } from '../../domain/validation';
 
 interface BookFormFieldsProps {
   form: UseFormReturn<BookFormInput, unknown, BookFormOutput>;
-  isNewBook: boolean;
+  hasAutoFocus: boolean;
 }
 
-export function BookFormFields({ form, isNewBook }: BookFormFieldsProps): ReactElement {
+export function BookFormFields({ form, hasAutoFocus }: BookFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, setFocus } = form;
   const { field: paperCopy } = useController({ control, name: 'has_paper_copy' });
@@ -30,7 +30,7 @@ export function BookFormFields({ form, isNewBook }: BookFormFieldsProps): ReactE
           required: t('books.form.titleRequired'),
           too_long: t('books.form.tooLong', { max: LIMITS.titleLength }),
         }}
-        autoFocus={isNewBook}
+        autoFocus={hasAutoFocus}
         autoCapitalize="words"
         returnKeyType="next"
         onSubmitEditing={() => setFocus('authors')}

@@ -14,7 +14,7 @@ export const books = {
   },
   empty: {
     title: 'No books yet',
-    message: 'Add the book you are reading now. The whole family will see it here.',
+    message: 'Scan a barcode, search by title, or bring in an EPUB.',
   },
   noMatch: {
     title: 'No books match',
@@ -63,6 +63,14 @@ export const books = {
     pageCountHint: 'Turns the page you reach into a percentage.',
     pageCountInvalid: 'Enter a whole number from 1 to {{max}}.',
     description: 'Description',
+    isbnNotFound: 'This ISBN is not in the catalog. Give the book a title, and it is ready.',
+    cover: 'Cover photo',
+    addCover: 'Add a cover photo',
+    changeCover: 'Change cover',
+    attach: 'Attach an EPUB or audio',
+    attachMore: 'Attach more files',
+    removeFile: 'Remove {{name}}',
+    attachFailed: 'The book is saved, but not all of its files. Free up space and add them again.',
     paperCopy: 'We have a paper copy',
     duplicate: 'Already on your shelf: {{title}}. You can still add another copy.',
     duplicateArchived:

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '../../api/errors';
+import { hasErrorCode, UnreachableError } from '../../api/errors';
 import type { Book } from '../../api/types';
 import { getEntityKeys } from '../writes/registry';
 import { getEntityKey } from '../writes/types';
@@ -51,4 +51,32 @@ export async function deleteBook({ engine }: WriteContext, bookId: string): Prom
     engine.queue.getWrites().filter(({ write }) => getEntityKeys(write).includes(bookKey)),
   );
   await engine.syncNow();
+}
+
+/**
+ * Takes a book that was just added off the shelf. Without a connection an unsent book is discarded,
+ * and one that the server already has is archived, since a deletion is never queued.
+ */
+export async function undoAddBook(
+  context: WriteContext,
+  bookId: string,
+): Promise<'deleted' | 'archived'> {
+  const { engine } = context;
+  try {
+    await deleteBook(context, bookId);
+    return 'deleted';
+  } catch (error) {
+    if (!(error instanceof UnreachableError)) throw error;
+  }
+  const creation = engine.queue
+    .getWrites()
+    .find(({ write }) => write.type === 'create_book' && write.body.id === bookId);
+  if (creation && creation.status !== 'sent') {
+    await engine.discardWrite(creation);
+    return 'deleted';
+  }
+  const book = engine.getSnapshot().tables.books.get(bookId);
+  if (!book) return 'deleted';
+  await editBook(context, book, { is_archived: true });
+  return 'archived';
 }

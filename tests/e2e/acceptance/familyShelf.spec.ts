@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { openBookForm } from '../support/addBookSteps';
 import { test } from '../support/fixtures';
 import {
   getButton,
@@ -54,7 +55,7 @@ test('check 3: a book added by title only reaches the other member with status w
   const tom = await api.addMember(anna);
   const { page } = await openSignedInDevice(anna);
 
-  await getButton(page, 'Add').click();
+  await openBookForm(page);
   await getVisibleLabel(page, 'Title').fill('Matilda');
   await getButton(page, 'Add to shelf').click();
   await expect(page.getByRole('heading', { name: 'Matilda' })).toBeVisible();

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { openBookForm } from '../support/addBookSteps';
 import { test } from '../support/fixtures';
 import {
   getBookTiles,
@@ -78,7 +79,7 @@ test('a failed first sync says so until a later one succeeds', async ({ api, ope
 
 test('invalid book fields each show their error', async ({ api, openSignedInDevice }) => {
   const { page } = await openSignedInDevice(await api.createFamily());
-  await getButton(page, 'Add').click();
+  await openBookForm(page);
   await getVisibleLabel(page, 'Pages').fill('0');
   await getVisibleLabel(page, 'ISBN').fill('978-0-14-032872-2');
   await getButton(page, 'Add to shelf').click();
@@ -93,7 +94,7 @@ test('a duplicate shows a warning and can still be added', async ({ api, openSig
   const owner = await api.createFamily();
   await api.createBook(owner, { title: 'Matilda' });
   const { page } = await openSignedInDevice(owner);
-  await getButton(page, 'Add book').click();
+  await openBookForm(page);
   await getVisibleLabel(page, 'Title').fill('matilda');
   await expect(page.getByRole('alert')).toContainText('Already on your shelf');
 
@@ -104,7 +105,7 @@ test('a duplicate shows a warning and can still be added', async ({ api, openSig
 
 test('leaving Add Book asks before it discards typed text', async ({ api, openSignedInDevice }) => {
   const { page } = await openSignedInDevice(await api.createFamily());
-  await getButton(page, 'Add').click();
+  await openBookForm(page);
   await getVisibleLabel(page, 'Title').fill('Matil');
 
   await getButton(page, 'Back').click();
@@ -114,13 +115,13 @@ test('leaving Add Book asks before it discards typed text', async ({ api, openSi
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();
-  await expect(page.getByRole('heading', { name: 'No books yet' })).toBeVisible();
+  await expect(getButton(page, 'By hand')).toBeVisible();
 });
 
 test('a book added offline is pending until it syncs', async ({ api, openSignedInDevice }) => {
   const device = await openSignedInDevice(await api.createFamily());
   const { page } = device;
-  await getButton(page, 'Add').click();
+  await openBookForm(page);
   await device.goOffline();
   await getVisibleLabel(page, 'Title').fill('Matilda');
   await getButton(page, 'Add to shelf').click();

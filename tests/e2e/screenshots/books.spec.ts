@@ -21,7 +21,7 @@ async function closeSheet(page: Page, name: string) {
 }
 
 for (const variant of screenshotVariants) {
-  const { books, common, reading } = resources[variant.language].translation;
+  const { books, catalog, common, reading } = resources[variant.language].translation;
 
   test(`demo shelf and book ${variant.name}`, async ({
     readOnlyDemoFamily,
@@ -72,6 +72,7 @@ for (const variant of screenshotVariants) {
     await device.saveScreenshot('shelf-empty');
 
     await getButton(page, common.add).click();
+    await getButton(page, catalog.options.byHand).click();
     await getButton(page, books.form.add).click();
     await device.saveScreenshot('add-book-error');
     await getVisibleLabel(page, books.form.title).fill(longTitle);

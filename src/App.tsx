@@ -11,6 +11,8 @@ import type { AppConfig, Device } from './device/types';
 import { i18n, resolveLanguage } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ToastHost } from './navigation/ToastHost';
+import { PlaybackContext } from './playback/hooks';
+import { createPlaybackStore, type PlaybackStore } from './playback/playbackStore';
 import {
   AppServicesContext,
   loadAppServices,
@@ -32,6 +34,7 @@ interface Runtime {
   services: AppServices;
   engineStore: EngineStore;
   transferStore: TransferStore;
+  playbackStore: PlaybackStore;
 }
 
 // Android mounts `App` again when it recreates the activity. A second sync engine on the same
@@ -41,7 +44,8 @@ const runtimesByDevice = new WeakMap<Device, Promise<Runtime>>();
 function createRuntime(services: AppServices): Runtime {
   const engineStore = createEngineStore(services);
   const transferStore = createTransferStore(services, engineStore);
-  return { services, engineStore, transferStore };
+  const playbackStore = createPlaybackStore(services, engineStore, transferStore);
+  return { services, engineStore, transferStore, playbackStore };
 }
 
 function loadRuntime(device: Device, config: AppConfig): Promise<Runtime> {
@@ -78,6 +82,7 @@ export function App({ device, config }: AppProps): ReactElement | null {
 /** Applies the appearance and language preferences to the screens. */
 function AppContent({ runtime }: { runtime: Runtime }): ReactElement {
   const { transfers } = useStore(runtime.transferStore);
+  const { playback } = useStore(runtime.playbackStore);
   const device = useDevice();
   const preferences = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -99,9 +104,11 @@ function AppContent({ runtime }: { runtime: Runtime }): ReactElement {
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <ErrorBoundary>
           <TransfersContext value={transfers}>
-            <RootNavigator engineStore={runtime.engineStore} />
+            <PlaybackContext value={playback}>
+              <RootNavigator engineStore={runtime.engineStore} />
+              <ToastHost />
+            </PlaybackContext>
           </TransfersContext>
-          <ToastHost />
         </ErrorBoundary>
       </ThemeProvider>
     </I18nextProvider>

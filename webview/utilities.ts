@@ -15,6 +15,9 @@ export function findFirstIndex(length: number, predicate: (index: number) => boo
 }
 
 export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  // Newer WebViews decode natively, several times faster.
+  const { fromBase64 } = Uint8Array as { fromBase64?: typeof decodeBase64 };
+  if (fromBase64) return fromBase64(base64);
   const binary = atob(base64);
   const bytes = new Uint8Array(binary.length);
   for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);

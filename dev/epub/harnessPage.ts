@@ -30,14 +30,21 @@ export class ReaderHarness {
   readonly events: ReaderEvent[] = [];
   readonly iframe = document.createElement('iframe');
   readonly probe = new PageProbe(this.iframe);
+  /** What a page that was loaded before `open` has sent. */
+  readonly earlyMessages: string[] = [];
   host!: ReaderHost;
+
+  constructor() {
+    this.iframe.style.cssText = 'position: fixed; inset: 0; width: 100%; height: 100%; border: 0';
+  }
 
   /** Resolves once the first page is shown. */
   async open(options: HarnessOptions): Promise<void> {
     const source = createHttpSource(options);
-    const { size } = options;
-    this.iframe.style.cssText = `position: fixed; left: 0; top: 0; border: 0;
-      width: ${size ? `${size.width}px` : '100%'}; height: ${size ? `${size.height}px` : '100%'}`;
+    if (options.size) {
+      this.iframe.style.width = `${options.size.width}px`;
+      this.iframe.style.height = `${options.size.height}px`;
+    }
     this.host = new ReaderHost({
       book: options.book ?? (await parseEpub(source)),
       source,
@@ -48,7 +55,10 @@ export class ReaderHarness {
       chapterErrorTexts: CHAPTER_ERROR_TEXTS,
     });
     this.host.subscribe((event) => this.events.push(event));
-    await this.waitForRelocation(() => this.loadPage());
+    await this.waitForRelocation(() => {
+      if (!this.iframe.isConnected) this.loadPage();
+      for (const message of this.earlyMessages.splice(0)) this.host.handleMessage(message);
+    });
   }
 
   /** Loads the reader page afresh, as the app does when the WebView's process dies. */
@@ -91,7 +101,10 @@ export class ReaderHarness {
     if ('ReactNativeWebView' in pageWindow) return;
     this.probe.recordShadowRoots();
     const postMessage = (message: string): void =>
-      queueMicrotask(() => this.host.handleMessage(message));
+      queueMicrotask(() => {
+        if (this.host) this.host.handleMessage(message);
+        else this.earlyMessages.push(message);
+      });
     Object.assign(pageWindow, { ReactNativeWebView: { postMessage } });
   }
 }

@@ -27,10 +27,12 @@ export class SectionImages {
 
   async loadInitial(doc: Document, budgetBytes: number): Promise<void> {
     let remainingBytes = budgetBytes;
-    const loads = this.getDeferredImages(doc).map(async (image) => {
+    const loads = this.getDeferredImages(doc).map(async (image, index) => {
       const entry = this.findEntry(image);
       const costBytes = entry && !this.urls.has(entry) ? entry.sizeBytes : 0;
-      if (costBytes > remainingBytes) return setImageUrl(image, PLACEHOLDER_URL);
+      // A chapter often opens on its first image, so that one is never deferred.
+      if (index > 0 && costBytes > Math.max(remainingBytes, 0))
+        return setImageUrl(image, PLACEHOLDER_URL);
       remainingBytes -= costBytes;
       await this.loadImage(image);
     });

@@ -2,7 +2,7 @@ import { getEntryErrorCode, type EntryErrorCode } from '../../src/epub/EpubError
 import type { EpubBook, SpineItem } from '../../src/epub/types';
 import type { EntryStore } from './EntryStore';
 import { XHTML_MEDIA_TYPE } from './namespaces';
-import { createDocument, parseDocument } from './parseDocument';
+import { createDocument, parseDocument, serializeDocument } from './parseDocument';
 import { Resources } from './Resources';
 import { REFERENCE_ATTRIBUTE } from './sanitizeDocument';
 import { SectionImages } from './SectionImages';
@@ -62,9 +62,7 @@ export class SectionLoader {
       failure = { code: getEntryErrorCode(error), message: String(error) };
       return createMessageDocument(this.errorTexts[failure.code]);
     });
-    // Serializing from the root leaves out the doctype and any XSLT processing instruction.
-    const markup = new XMLSerializer().serializeToString(doc.documentElement);
-    const url = URL.createObjectURL(new Blob([markup], { type: XHTML_MEDIA_TYPE }));
+    const url = URL.createObjectURL(new Blob([serializeDocument(doc)], { type: XHTML_MEDIA_TYPE }));
     const dispose = (): void => {
       URL.revokeObjectURL(url);
       images.dispose();

@@ -16,6 +16,12 @@ export function createDocument(): Document {
   return new DOMParser().parseFromString(markup, XHTML_MEDIA_TYPE);
 }
 
+/** Starts at the root, which leaves out the doctype and any XSLT processing instruction. */
+export function serializeDocument(doc: Document): string {
+  const markup = new XMLSerializer().serializeToString(doc.documentElement);
+  return markup.replace(CONTROL_CHARACTER_PATTERN, '');
+}
+
 function parseXml(markup: string): Document | null {
   // Entity declarations can expand without bound.
   const doc = new DOMParser().parseFromString(

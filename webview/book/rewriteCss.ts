@@ -1,5 +1,5 @@
 const REFERENCE_PATTERN =
-  /@namespace[^;]*;|(@import\s*)?url\(\s*(?:"([^"]*)"|'([^']*)'|([^()'"\s]*))\s*\)|(@import\s*)["']([^"']*)["']/gi;
+  /@namespace[^;@]*;|(@import\s*)?url\(\s*(?:"([^"]*)"|'([^']*)'|([^()'"\s]*))\s*\)|(@import\s*)["']([^"']*)["']/gi;
 
 const PIXELS_PER_UNIT: Record<string, number> = { px: 1, pt: 4 / 3 };
 const DEFAULT_FONT_SIZE_PX = 16;

@@ -61,7 +61,7 @@ export class PagedView implements View {
     };
     element.addEventListener('relocate', restoreAnchor);
     // A late image can add pages without resizing the body, which is all that it observes.
-    this.frame.doc.addEventListener('load', () => element.render(), true);
+    this.frame.doc.body.addEventListener('load', () => element.render(), true);
     element.addEventListener('scroll', () => this.followExternalScroll());
     context.onFrameLoaded(this.frame);
     return this.frame;

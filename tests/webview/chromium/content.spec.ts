@@ -10,7 +10,7 @@ import {
   PACKAGE_PATH,
   zipEntries,
 } from '../../../dev/epub/buildEpub';
-import { generateChapters } from '../../../dev/epub/generateContent';
+import { generateChapters, generatePng } from '../../../dev/epub/generateContent';
 import { CHAPTER_ERROR_TEXTS, DARK_COLORS } from '../../../dev/epub/readerDefaults';
 import { MAX_TEXT_SIZE_BYTES } from '../../../src/epub/limits';
 import { buildEncryptionXml, damageEntry, setDeclaredSize } from '../../unit/epub/alterArchive';
@@ -99,7 +99,8 @@ for (const [name, code, bytes] of DAMAGE_CASES) {
 }
 
 test('ill-formed markup is shown as HTML', async ({ reader }) => {
-  const body = '<script/><!-- a -- b --><p o:x="1" "=2>Salt&nbsp;& <o:p>pepper</o:p>\u0001<br>mill';
+  const body =
+    '<script/><!-- a -- b --><p title="&#1;" o:x="1" "=2>Salt&nbsp;& <o:p>pepper</o:p>\u0001<br>mill';
   await reader.open({ chapters: [{ title: 'One', body }] });
   expect(await reader.getVisibleText()).toBe('Salt & pepper mill');
 });
@@ -165,6 +166,20 @@ for (const { algorithm, key, length } of OBFUSCATIONS) {
     expect(statuses).toEqual(['loaded']);
   });
 }
+
+test('an SVG document and an image in the spine are shown', async ({ reader, page }) => {
+  const entries = buildEntries({ chapters: generateChapters(2, 1) });
+  entries['OEBPS/a.svg'] =
+    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 90 90"><text y="40">Drawn</text></svg>';
+  entries['OEBPS/b.png'] = generatePng(40, 40);
+  entries[PACKAGE_PATH] = String(entries[PACKAGE_PATH])
+    .replace(/chapter-1\.xhtml.*/, 'a.svg" media-type="image/svg+xml"/>')
+    .replace(/chapter-2\.xhtml.*/, 'b.png" media-type="image/png"/>');
+  await reader.open(zipEntries(entries));
+  expect(await reader.getVisibleText()).toBe('Drawn');
+  await reader.navigate('turnPage', 'next');
+  expect(await page.evaluate(() => window.harness.probe.countLoadedImages())).toBe(1);
+});
 
 test('a fixed-layout page is scaled to fit, and its words can be pressed', async ({ reader }) => {
   const head = '<meta name="viewport" content="width=1200, height=1600"/>';

@@ -54,6 +54,7 @@ export const words = {
     review_other: 'Review {{count}} words',
     reviewKnown: 'Review known words',
     empty: {
+      addBook: 'Add a book first',
       title: 'No words yet',
       message: 'Press and hold a word while you read, or type one in from a paper book.',
     },
@@ -75,11 +76,6 @@ export const words = {
     searchBooks: 'Search books',
     noMatchingBook: 'No book matches.',
     moreBooks: 'Search to find the other books.',
-    noBooks: {
-      title: 'Add a book first',
-      message: 'Each word is saved with the book that you met it in.',
-      action: 'Add book',
-    },
   },
   detail: {
     title: 'Word',
@@ -93,8 +89,7 @@ export const words = {
     otherMeanings: 'More meanings',
     markKnown: 'Mark known',
     reviewAgain: 'Review again',
-    markedKnown: 'Marked as known',
-    markedAgain: 'It will come up in your reviews',
+    reviewed: { known: 'Marked as known', again: 'It will come up in your reviews' },
     delete: {
       action: 'Delete word',
       title: 'Delete “{{headword}}”?',

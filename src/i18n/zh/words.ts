@@ -46,7 +46,11 @@ export const words: ChineseTranslation<typeof english> = {
     allBooks: '全部图书',
     review_other: '复习 {{count}} 个词',
     reviewKnown: '复习已掌握的词',
-    empty: { title: '还没有生词', message: '阅读时长按一个词，或输入纸质书里遇到的词。' },
+    empty: {
+      addBook: '先添加一本书',
+      title: '还没有生词',
+      message: '阅读时长按一个词，或输入纸质书里遇到的词。',
+    },
     noMatch: {
       title: '没有匹配的词',
       message: '换个写法试试，或清除搜索和筛选。',
@@ -65,11 +69,6 @@ export const words: ChineseTranslation<typeof english> = {
     searchBooks: '搜索图书',
     noMatchingBook: '没有匹配的图书。',
     moreBooks: '搜索可以找到其他图书。',
-    noBooks: {
-      title: '请先添加一本书',
-      message: '每个生词都会和遇到它的那本书一起保存。',
-      action: '添加图书',
-    },
   },
   detail: {
     title: '生词',
@@ -83,8 +82,7 @@ export const words: ChineseTranslation<typeof english> = {
     otherMeanings: '更多释义',
     markKnown: '标为已掌握',
     reviewAgain: '再复习',
-    markedKnown: '已标为掌握',
-    markedAgain: '之后复习时会再出现',
+    reviewed: { known: '已标为掌握', again: '之后复习时会再出现' },
     delete: {
       action: '删除生词',
       title: '删除“{{headword}}”？',

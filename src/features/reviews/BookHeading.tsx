@@ -8,17 +8,19 @@ import { BookCover } from '../books/BookCover';
 const COVER_WIDTH = 36;
 
 interface BookHeadingProps {
+  bookId: string;
   title: string;
   subtitle: string;
-  trailing?: ReactNode;
+  /** Shown below `subtitle`. */
+  children?: ReactNode;
 }
 
 /** Names the book that a review or an excerpt belongs to. */
-export function BookHeading({ title, subtitle, trailing }: BookHeadingProps): ReactElement {
+export function BookHeading({ bookId, title, subtitle, children }: BookHeadingProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <BookCover title={title} width={COVER_WIDTH} />
+      <BookCover bookId={bookId} title={title} width={COVER_WIDTH} />
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={2}>
           {title}
@@ -28,8 +30,8 @@ export function BookHeading({ title, subtitle, trailing }: BookHeadingProps): Re
             {subtitle}
           </Text>
         )}
+        {children}
       </View>
-      {trailing}
     </View>
   );
 }

@@ -44,11 +44,12 @@ export function ItemCard({ item, today, onOpenMenu }: ItemCardProps): ReactEleme
           <Text variant="cardTitle" numberOfLines={2}>
             {isOwn ? t('common.you') : author?.display_name}
           </Text>
-          <Text variant="mono" color="textSecondary">
-            {formatRelativeDate(getItemTimestamp(item), today)}
-          </Text>
+          <ItemMarkers
+            date={formatRelativeDate(getItemTimestamp(item), today)}
+            share={share}
+            write={write}
+          />
         </View>
-        <ItemMarkers share={share} write={write} />
         {isOwn && (
           <View style={styles.menuButton}>
             <IconButton
@@ -71,6 +72,6 @@ export function ItemCard({ item, today, onOpenMenu }: ItemCardProps): ReactEleme
 const useStyles = createStyles(({ radii, spacing }) => ({
   card: { marginBottom: spacing.md, borderRadius: radii.group },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  attribution: { flex: 1 },
+  attribution: { flex: 1, gap: spacing.xxs },
   menuButton: { margin: -spacing.sm },
 }));

@@ -86,7 +86,7 @@ export function ItemEditor<Fields extends FieldValues>({
 
   return (
     <Screen title={title} titleMode="bar" footer={footer} onBack={() => navigation.goBack()}>
-      <BookHeading title={book.title} subtitle={formatList(book.authors)} />
+      <BookHeading bookId={book.id} title={book.title} subtitle={formatList(book.authors)} />
       <DraftNotice draft={draft} />
       {children}
       <VisibilityField

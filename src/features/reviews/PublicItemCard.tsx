@@ -34,10 +34,12 @@ export function PublicItemCard({ item, today, onUnshare }: PublicItemCardProps):
   return (
     <Card testID="public-item" style={styles.card}>
       <BookHeading
+        bookId={item.book_id}
         title={book?.title ?? t('sync.writes.removedBook')}
-        subtitle={`${t(`reviews.${getItemKind(item)}.own`)} · ${date}`}
-        trailing={<ItemMarkers share={share} write={write} />}
-      />
+        subtitle={t(`reviews.${getItemKind(item)}.own`)}
+      >
+        <ItemMarkers date={date} share={share} write={write} />
+      </BookHeading>
       <ItemContent item={item} />
       <ShareLinkActions share={share} />
       <FailedWriteActions write={write} />

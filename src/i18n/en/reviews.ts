@@ -63,8 +63,8 @@ export const reviews = {
     caption: 'Who can see this',
     public: 'Public',
     stillPublic: 'Still public',
-    familyHint: 'Only your family',
-    publicHint: 'Anyone with the link',
+    familyHint: 'Off: only your family sees it',
+    publicHint: 'On: anyone with the link sees it',
     disclosure:
       'A public link shows the book’s title, what you wrote and your name. It shows nothing else about your family.',
     linkAfterSave: 'Save to get a link.',

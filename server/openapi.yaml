@@ -29,6 +29,229 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /account/deletion:
+    post:
+      operationId: delete_account
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /account/deletion-summary:
+    get:
+      operationId: get_deletion_summary
+      tags:
+      - account
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionSummary'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /account/password:
+    put:
+      operationId: change_password
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /account/sessions:
+    get:
+      operationId: list_sessions
+      tags:
+      - account
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthSessionList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /account/sessions/{session_id}:
+    delete:
+      operationId: revoke_session
+      parameters:
+      - in: path
+        name: session_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /auth/pair:
+    post:
+      operationId: pair_device
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PairRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /auth/recovery:
+    post:
+      operationId: request_recovery
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecoveryRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /auth/recovery/confirm:
+    post:
+      operationId: confirm_recovery
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecoveryConfirmRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /auth/refresh:
     post:
       operationId: refresh_access_token
@@ -648,6 +871,135 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /children:
+    post:
+      operationId: create_child
+      tags:
+      - children
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChildCreateRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /children/{member_id}/devices:
+    get:
+      operationId: list_child_devices
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - children
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChildDeviceList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /children/{member_id}/devices/{session_id}:
+    delete:
+      operationId: revoke_child_device
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: session_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - children
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /children/{member_id}/pairing-code:
+    post:
+      operationId: create_pairing_code
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - children
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PairingCode'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /dictionary/lookup:
     post:
       operationId: look_up_forms
@@ -765,6 +1117,66 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /export:
+    get:
+      operationId: export_archive
+      tags:
+      - export
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
+  /export/words:
+    get:
+      operationId: export_words
+      parameters:
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - export
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/plain:
+              schema:
+                type: string
+          description: ''
         4XX:
           content:
             application/json:
@@ -1378,6 +1790,41 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /members/{member_id}/guardian:
+    put:
+      operationId: set_guardian
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuardianChangeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /public/{share_id}:
     get:
       operationId: get_public_share
@@ -1705,18 +2152,29 @@ components:
           format: uuid
         email:
           type: string
-          format: email
+          description: Empty for a child's device
         display_name:
           type: string
         member_id:
           type: string
           format: uuid
           nullable: true
+        is_child_device:
+          type: boolean
       required:
       - display_name
       - email
       - id
+      - is_child_device
       - member_id
+    AccountDeletionRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          maxLength: 128
+      required:
+      - password
     AudioFormat:
       enum:
       - mp3
@@ -1794,6 +2252,38 @@ components:
       - access_token
       - account
       - refresh_token
+    AuthSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        device_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        last_used_at:
+          type: string
+          format: date-time
+        is_current:
+          type: boolean
+          readOnly: true
+      required:
+      - created_at
+      - device_name
+      - id
+      - is_current
+      - last_used_at
+    AuthSessionList:
+      type: object
+      properties:
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuthSession'
+      required:
+      - sessions
     Book:
       type: object
       properties:
@@ -1965,6 +2455,89 @@ components:
             $ref: '#/components/schemas/CatalogEntry'
       required:
       - entries
+    ChildCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          maxLength: 40
+      required:
+      - display_name
+      - id
+    ChildDeviceList:
+      type: object
+      properties:
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+      required:
+      - devices
+    DeletedFamily:
+      type: object
+      properties:
+        name:
+          type: string
+        book_count:
+          type: integer
+        file_count:
+          type: integer
+        child_count:
+          type: integer
+      required:
+      - book_count
+      - child_count
+      - file_count
+      - name
+    DeletionSummary:
+      type: object
+      properties:
+        is_ownership_transfer_required:
+          type: boolean
+        log_count:
+          type: integer
+        review_count:
+          type: integer
+        excerpt_count:
+          type: integer
+        word_count:
+          type: integer
+        share_count:
+          type: integer
+        deleted_family:
+          allOf:
+          - $ref: '#/components/schemas/DeletedFamily'
+          nullable: true
+      required:
+      - deleted_family
+      - excerpt_count
+      - is_ownership_transfer_required
+      - log_count
+      - review_count
+      - share_count
+      - word_count
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        device_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        last_used_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - device_name
+      - id
+      - last_used_at
     DictionaryEntry:
       type: object
       properties:
@@ -2130,12 +2703,14 @@ components:
       - invalid_refresh_token
       - no_family
       - forbidden
+      - sign_up_closed
       - not_found
       - no_longer_shared
       - method_not_allowed
       - already_in_family
       - ownership_not_transferred
       - family_has_members
+      - email_not_configured
       - request_too_large
       - file_too_large
       - image_too_large
@@ -2293,7 +2868,16 @@ components:
       - email_taken
       - password_too_common
       - invite_code_not_found
+      - code_not_found
+      - wrong_password
       - future_date
+    GuardianChangeRequest:
+      type: object
+      properties:
+        is_guardian:
+          type: boolean
+      required:
+      - is_guardian
     LogCreateRequest:
       type: object
       properties:
@@ -2332,6 +2916,10 @@ components:
           type: integer
           maximum: 10000
           minimum: 0
+        group_id:
+          type: string
+          format: uuid
+          nullable: true
       required:
       - book_id
       - changed_at
@@ -2376,6 +2964,11 @@ components:
       required:
       - changed_at
       - member_id
+    MailLanguage:
+      enum:
+      - en
+      - zh
+      type: string
     Member:
       type: object
       properties:
@@ -2388,12 +2981,17 @@ components:
           $ref: '#/components/schemas/MemberRole'
         is_guardian:
           type: boolean
+        is_child:
+          type: boolean
         is_active:
           type: boolean
         interests:
           type: array
           items:
             type: string
+        weekly_goal_minutes:
+          type: integer
+          nullable: true
         avatar_id:
           type: string
           format: uuid
@@ -2407,9 +3005,11 @@ components:
       - id
       - interests
       - is_active
+      - is_child
       - is_guardian
       - joined_at
       - role
+      - weekly_goal_minutes
     MemberRole:
       enum:
       - owner
@@ -2427,6 +3027,11 @@ components:
             type: string
             maxLength: 30
           maxItems: 20
+        weekly_goal_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 1
+          nullable: true
     OwnerChangeRequest:
       type: object
       properties:
@@ -2435,6 +3040,28 @@ components:
           format: uuid
       required:
       - member_id
+    PairRequest:
+      type: object
+      properties:
+        device_name:
+          type: string
+          default: ''
+          maxLength: 100
+        code:
+          type: string
+      required:
+      - code
+    PairingCode:
+      type: object
+      properties:
+        code:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expires_at
     PartOfSpeech:
       type: string
       enum:
@@ -2448,6 +3075,19 @@ components:
       - conjunction
       - interjection
       - contraction
+    PasswordChangeRequest:
+      type: object
+      properties:
+        current_password:
+          type: string
+          maxLength: 128
+        new_password:
+          type: string
+          maxLength: 128
+          minLength: 8
+      required:
+      - current_password
+      - new_password
     PositionRequest:
       type: object
       description: Has exactly one of `epub` and `audio`.
@@ -2534,6 +3174,10 @@ components:
           $ref: '#/components/schemas/LogSource'
         read_index:
           type: integer
+        group_id:
+          type: string
+          format: uuid
+          nullable: true
         created_at:
           type: string
           format: date-time
@@ -2541,6 +3185,7 @@ components:
       - book_id
       - created_at
       - date
+      - group_id
       - id
       - member_id
       - pages_to
@@ -2646,6 +3291,40 @@ components:
       - paused
       - finished
       type: string
+    RecoveryConfirmRequest:
+      type: object
+      properties:
+        device_name:
+          type: string
+          default: ''
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+        new_password:
+          type: string
+          maxLength: 128
+          minLength: 8
+      required:
+      - code
+      - email
+      - new_password
+    RecoveryRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        language:
+          allOf:
+          - $ref: '#/components/schemas/MailLanguage'
+          default: en
+      required:
+      - email
     RefreshResult:
       type: object
       properties:
@@ -2737,6 +3416,10 @@ components:
     SignInRequest:
       type: object
       properties:
+        device_name:
+          type: string
+          default: ''
+          maxLength: 100
         email:
           type: string
           format: email
@@ -2750,6 +3433,10 @@ components:
     SignUpRequest:
       type: object
       properties:
+        device_name:
+          type: string
+          default: ''
+          maxLength: 100
         email:
           type: string
           format: email

@@ -1,13 +1,12 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
-from accounts import services
-from accounts.authentication import get_account
+from accounts import passwords, services
 from accounts.serializers import (
-    AccountSerializer,
     AuthResultSerializer,
+    RecoveryConfirmRequestSerializer,
+    RecoveryRequestSerializer,
     RefreshResultSerializer,
     RefreshTokenRequestSerializer,
     SignInRequestSerializer,
@@ -66,7 +65,25 @@ class SignOutView(PublicAPIView):
         return Response(status=204)
 
 
-class AccountView(APIView):
-    @extend_schema(operation_id="get_account", responses=describe_responses(200, AccountSerializer))
-    def get(self, request: Request) -> Response:
-        return Response(AccountSerializer(get_account(request)).data)
+class RecoveryView(PublicAPIView):
+    @extend_schema(
+        operation_id="request_recovery",
+        request=RecoveryRequestSerializer,
+        responses=describe_responses(204),
+    )
+    def post(self, request: Request) -> Response:
+        body = validate_input(RecoveryRequestSerializer, request.data)
+        passwords.request_recovery(client_ip=get_client_ip(request), **body)
+        return Response(status=204)
+
+
+class RecoveryConfirmView(PublicAPIView):
+    @extend_schema(
+        operation_id="confirm_recovery",
+        request=RecoveryConfirmRequestSerializer,
+        responses=describe_responses(200, AuthResultSerializer),
+    )
+    def post(self, request: Request) -> Response:
+        body = validate_input(RecoveryConfirmRequestSerializer, request.data)
+        result = passwords.confirm_recovery(client_ip=get_client_ip(request), **body)
+        return Response(AuthResultSerializer(result).data)

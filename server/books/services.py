@@ -3,7 +3,7 @@ from uuid import UUID
 
 from books.models import Book
 from books.selectors import get_editable_book
-from families.authorization import authorize_member
+from families.authorization import authorize_member, refuse_child_device
 from families.models import Member
 from families.writes import begin_family_write, save_row
 from files.services import delete_book_files
@@ -40,6 +40,8 @@ def create_book(
 def update_book(
     *, caller: Member, member_id: UUID, book_id: UUID, **changes: Unpack[BookFields]
 ) -> None:
+    if "is_archived" in changes:
+        refuse_child_device(caller=caller)
     with begin_family_write(caller=caller) as write:
         member = authorize_member(caller=write.caller, member_id=member_id)
         book = get_editable_book(member=member, book_id=book_id)
@@ -52,6 +54,7 @@ def update_book(
 
 def delete_book(*, caller: Member, book_id: UUID) -> None:
     """Foreign keys to `Book` are RESTRICT, so a child row cannot vanish without a tombstone."""
+    refuse_child_device(caller=caller)
     with begin_family_write(caller=caller) as write:
         book = get_editable_book(member=write.caller, book_id=book_id)
         delete_reading_history(write=write, book=book)

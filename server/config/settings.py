@@ -10,6 +10,7 @@ env = environ.Env()
 
 DEBUG = env.bool("DEBUG", default=False)
 SECRET_KEY = env.str("SECRET_KEY")
+SIGNUP_ENABLED = env.bool("SIGNUP_ENABLED", default=True)
 SIGNUP_LIMIT_PER_HOUR = env.int("SIGNUP_LIMIT_PER_HOUR", default=20)
 TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
 
@@ -27,6 +28,12 @@ SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60 if SECURE_SSL_REDIRECT else 0
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
 
+EMAIL_URL = env.str("EMAIL_URL", default="")
+if EMAIL_URL:
+    vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 30
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"hearthleaf@{public_url.hostname}")
+
 DATABASES = {
     "default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True},
 }
@@ -41,6 +48,7 @@ INSTALLED_APPS = [
     "core",
     "accounts",
     "families",
+    "children",
     "books",
     "reading",
     "files",
@@ -50,6 +58,7 @@ INSTALLED_APPS = [
     "catalog",
     "dictionary",
     "imports",
+    "exports",
 ]
 
 MIDDLEWARE = [
@@ -98,6 +107,7 @@ SPECTACULAR_SETTINGS = {
         "AudioFormat": "files.models.AudioFormat",
         "ErrorCode": "core.errors.ErrorCode",
         "LogSource": "reading.models.LogSource",
+        "MailLanguage": "accounts.recovery_mail.MailLanguage",
         "MemberRole": "families.models.MemberRole",
         "ReadingStatus": "reading.rules.ReadingStatus",
         "ShareKind": "reviews.models.ShareKind",

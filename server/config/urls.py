@@ -4,6 +4,7 @@ urlpatterns = [
     path("", include("core.urls")),
     path("", include("accounts.urls")),
     path("", include("families.urls")),
+    path("", include("children.urls")),
     path("", include("books.urls")),
     path("", include("reading.urls")),
     path("", include("files.urls")),
@@ -13,6 +14,7 @@ urlpatterns = [
     path("", include("catalog.urls")),
     path("", include("dictionary.urls")),
     path("", include("imports.urls")),
+    path("", include("exports.urls")),
 ]
 
 handler400 = "core.error_handlers.handle_bad_request"

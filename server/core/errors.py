@@ -10,12 +10,14 @@ class ErrorCode(models.TextChoices):
     INVALID_REFRESH_TOKEN = "invalid_refresh_token"
     NO_FAMILY = "no_family"
     FORBIDDEN = "forbidden"
+    SIGN_UP_CLOSED = "sign_up_closed"
     NOT_FOUND = "not_found"
     NO_LONGER_SHARED = "no_longer_shared"
     METHOD_NOT_ALLOWED = "method_not_allowed"
     ALREADY_IN_FAMILY = "already_in_family"
     OWNERSHIP_NOT_TRANSFERRED = "ownership_not_transferred"
     FAMILY_HAS_MEMBERS = "family_has_members"
+    EMAIL_NOT_CONFIGURED = "email_not_configured"
     REQUEST_TOO_LARGE = "request_too_large"
     FILE_TOO_LARGE = "file_too_large"
     IMAGE_TOO_LARGE = "image_too_large"
@@ -41,6 +43,8 @@ class FieldErrorCode(models.TextChoices):
     EMAIL_TAKEN = "email_taken"
     PASSWORD_TOO_COMMON = "password_too_common"
     INVITE_CODE_NOT_FOUND = "invite_code_not_found"
+    CODE_NOT_FOUND = "code_not_found"
+    WRONG_PASSWORD = "wrong_password"
     FUTURE_DATE = "future_date"
 
 
@@ -51,12 +55,14 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.INVALID_REFRESH_TOKEN: 401,
     ErrorCode.NO_FAMILY: 403,
     ErrorCode.FORBIDDEN: 403,
+    ErrorCode.SIGN_UP_CLOSED: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.NO_LONGER_SHARED: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
     ErrorCode.ALREADY_IN_FAMILY: 409,
     ErrorCode.OWNERSHIP_NOT_TRANSFERRED: 409,
     ErrorCode.FAMILY_HAS_MEMBERS: 409,
+    ErrorCode.EMAIL_NOT_CONFIGURED: 409,
     ErrorCode.REQUEST_TOO_LARGE: 413,
     ErrorCode.FILE_TOO_LARGE: 413,
     ErrorCode.IMAGE_TOO_LARGE: 413,

@@ -1,6 +1,7 @@
 """Serializer fields that several apps share."""
 
 import math
+import re
 from datetime import date, datetime, timedelta
 from typing import Any
 
@@ -20,6 +21,13 @@ class TextField(serializers.CharField):
         if not isinstance(data, str):
             self.fail("invalid")
         return super().to_internal_value(data)
+
+
+class CodeField(TextField):
+    """A one-time code, typed in either case and with any spaces or hyphens."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return re.sub(r"[\s-]", "", super().to_internal_value(data)).upper()
 
 
 class BoundedListField(serializers.ListField):

@@ -32,6 +32,12 @@ SIGN_IN_FAILURES_PER_EMAIL = RateLimit("sign_in_failures_per_email", 10, FAILURE
 SIGN_IN_FAILURES_PER_IP = RateLimit("sign_in_failures_per_ip", 50, FAILURE_WINDOW)
 INVITE_FAILURES_PER_ACCOUNT = RateLimit("invite_failures_per_account", 10, FAILURE_WINDOW)
 INVITE_FAILURES_PER_IP = RateLimit("invite_failures_per_ip", 50, FAILURE_WINDOW)
+PAIRING_FAILURES_PER_IP = RateLimit("pairing_failures_per_ip", 50, FAILURE_WINDOW)
+PASSWORD_FAILURES_PER_ACCOUNT = RateLimit("password_failures_per_account", 10, FAILURE_WINDOW)
+RECOVERY_REQUESTS_PER_EMAIL = RateLimit("recovery_requests_per_email", 5, timedelta(hours=1))
+RECOVERY_REQUESTS_PER_IP = RateLimit("recovery_requests_per_ip", 50, timedelta(hours=1))
+RECOVERY_FAILURES_PER_EMAIL = RateLimit("recovery_failures_per_email", 5, FAILURE_WINDOW)
+RECOVERY_FAILURES_PER_IP = RateLimit("recovery_failures_per_ip", 50, FAILURE_WINDOW)
 
 
 def get_client_ip(request: Request) -> str:

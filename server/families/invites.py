@@ -3,10 +3,9 @@ from datetime import timedelta
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 
+from core.codes import CODE_ALPHABET
 from families.models import INVITE_CODE_LENGTH, Family
 
-# Excludes 0, O, 1 and I, which are easily confused.
-INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 INVITE_CODE_LIFETIME = timedelta(days=14)
 
 
@@ -20,6 +19,6 @@ def save_new_invite_code(*, family: Family) -> None:
 
 def _generate_unused_invite_code() -> str:
     while True:
-        invite_code = get_random_string(INVITE_CODE_LENGTH, INVITE_CODE_ALPHABET)
+        invite_code = get_random_string(INVITE_CODE_LENGTH, CODE_ALPHABET)
         if not Family.objects.filter(invite_code=invite_code).exists():
             return invite_code

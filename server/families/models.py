@@ -11,6 +11,7 @@ INVITE_CODE_LENGTH = 6
 MAX_FAMILY_NAME_LENGTH = 40
 MAX_INTEREST_COUNT = 20
 MAX_INTEREST_LENGTH = 30
+MAX_WEEKLY_GOAL_MINUTES = 7 * 24 * 60
 
 
 class Family(models.Model):
@@ -48,7 +49,10 @@ class MemberRole(models.TextChoices):
 
 
 class Member(SyncedModel):
-    """A person in a family. A child profile has no account; a former member is not active."""
+    """A person in a family. A former member is not active.
+
+    `account` is null for a child profile, and for a former member whose account was deleted.
+    """
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     account = models.ForeignKey(
@@ -57,8 +61,10 @@ class Member(SyncedModel):
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH)
     role = models.CharField(max_length=16, choices=MemberRole, default=MemberRole.MEMBER)
     is_guardian = models.BooleanField(default=False)
+    is_child = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True)
     interests = ArrayField(models.CharField(max_length=MAX_INTEREST_LENGTH), default=list)
+    weekly_goal_minutes = models.PositiveSmallIntegerField(null=True)
     # The id of a `files.Image`.
     avatar_id = models.UUIDField(null=True)
     joined_at = models.DateTimeField(default=timezone.now)
@@ -79,6 +85,14 @@ class Member(SyncedModel):
             models.CheckConstraint(
                 condition=Q(is_guardian=False) | Q(is_active=True, account__isnull=False),
                 name="member_guardian_is_active_account",
+            ),
+            models.CheckConstraint(
+                condition=Q(is_child=False) | Q(account__isnull=True),
+                name="member_child_has_no_account",
+            ),
+            models.CheckConstraint(
+                condition=Q(weekly_goal_minutes__range=(1, MAX_WEEKLY_GOAL_MINUTES)),
+                name="member_weekly_goal_range",
             ),
         ]
 

@@ -3,17 +3,18 @@ from uuid import UUID
 
 from django.db.models import Case, F, Q, QuerySet, Subquery, Value, When
 
-from accounts.models import Account
+from accounts.models import AuthSession
 from core.errors import ApiError, ErrorCode
 from families.models import Family, Member, MemberRole
 
 
-def get_member_for_account(*, account: Account) -> Member:
-    """Return the account's active member, with its family read in the same snapshot."""
+def get_member_for_session(*, session: AuthSession) -> Member:
+    """Return the session's active member, with its family read in the same snapshot."""
+    condition = Q(account=session.account_id) if session.account_id else Q(id=session.child_id)
     try:
-        return Member.objects.select_related("family").get(account=account, is_active=True)
+        return Member.objects.select_related("family").get(condition, is_active=True)
     except Member.DoesNotExist:
-        message = f"Account {account.id} is not an active member of a family"
+        message = f"AuthSession {session.id} has no active member of a family"
         raise ApiError(ErrorCode.NO_FAMILY, message) from None
 
 
@@ -46,6 +47,11 @@ def list_visible_members(*, caller: Member) -> QuerySet[Any]:
     )
 
 
+def has_other_adults(*, member: Member) -> bool:
+    adults = Member.objects.filter(family_id=member.family_id, is_active=True, is_child=False)
+    return adults.exclude(id=member.id).exists()
+
+
 def list_former_members(*, caller: Member) -> QuerySet[Member]:
     return Member.objects.filter(family_id=caller.family_id, is_active=False)
 
@@ -54,5 +60,5 @@ def list_represented_members(*, caller: Member) -> QuerySet[Member]:
     """Return the caller and, for a guardian, the child profiles: those whose words they see."""
     condition = Q(id=caller.id)
     if caller.is_guardian:
-        condition |= Q(account__isnull=True, is_active=True)
+        condition |= Q(is_child=True, is_active=True)
     return Member.objects.filter(condition, family_id=caller.family_id)

@@ -9,6 +9,7 @@ from families.models import (
     MAX_FAMILY_NAME_LENGTH,
     MAX_INTEREST_COUNT,
     MAX_INTEREST_LENGTH,
+    MAX_WEEKLY_GOAL_MINUTES,
     MemberRole,
 )
 
@@ -29,8 +30,10 @@ class MemberSerializer(serializers.Serializer[Any]):
     display_name = serializers.CharField()
     role = serializers.ChoiceField(MemberRole.choices)
     is_guardian = serializers.BooleanField()
+    is_child = serializers.BooleanField()
     is_active = serializers.BooleanField()
     interests = serializers.ListField(source="visible_interests", child=serializers.CharField())
+    weekly_goal_minutes = serializers.IntegerField(allow_null=True)
     avatar_id = serializers.UUIDField(allow_null=True)
     joined_at = serializers.DateTimeField()
 
@@ -50,12 +53,19 @@ class OwnerChangeRequestSerializer(serializers.Serializer[Any]):
     member_id = serializers.UUIDField()
 
 
+class GuardianChangeRequestSerializer(serializers.Serializer[Any]):
+    is_guardian = serializers.BooleanField()
+
+
 class MemberUpdateRequestSerializer(serializers.Serializer[Any]):
     display_name = TextField(max_length=MAX_DISPLAY_NAME_LENGTH, required=False)
     interests = TextListField(
         child=TextField(max_length=MAX_INTEREST_LENGTH),
         max_length=MAX_INTEREST_COUNT,
         required=False,
+    )
+    weekly_goal_minutes = serializers.IntegerField(
+        min_value=1, max_value=MAX_WEEKLY_GOAL_MINUTES, allow_null=True, required=False
     )
 
     def validate_interests(self, interests: list[str]) -> list[str]:

@@ -1,18 +1,37 @@
-from uuid import UUID, uuid4
+from typing import TypedDict, Unpack
+from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import Account
+from children.services import sign_out_child_devices
 from core import rate_limits
 from core.errors import ApiError, ErrorCode, FieldErrorCode, ValidationFailedError
-from families.authorization import authorize_member, authorize_owner
+from families.authorization import (
+    authorize_guardian,
+    authorize_member,
+    authorize_owner,
+    refuse_child_device,
+)
 from families.invites import save_new_invite_code
 from families.models import Family, Member, MemberRole
-from families.selectors import get_active_member
-from families.writes import FamilyWrite, begin_family_write, increment_revision, save_row
+from families.selectors import get_active_member, has_other_adults
+from families.writes import (
+    FamilyWrite,
+    begin_family_write,
+    increment_revision,
+    replace_sync_epoch,
+    save_row,
+)
 from files.services import delete_family_contents
 from reviews.shares import revoke_member_shares
+
+
+class MemberFields(TypedDict, total=False):
+    display_name: str
+    interests: list[str]
+    weekly_goal_minutes: int | None
 
 
 @transaction.atomic
@@ -56,7 +75,7 @@ def join_family(*, account: Account, invite_code: str, client_ip: str) -> None:
                 "is_active": True,
             },
         )
-        _replace_sync_epoch(family=family)
+        replace_sync_epoch(family=family)
 
 
 def renew_invite_code(*, caller: Member) -> None:
@@ -70,54 +89,80 @@ def transfer_ownership(*, caller: Member, member_id: UUID) -> None:
     with begin_family_write(caller=caller) as write:
         authorize_owner(caller=write.caller)
         new_owner = get_active_member(caller=write.caller, member_id=member_id)
-        if new_owner.account_id is None:
+        if new_owner.is_child:
             raise ValidationFailedError({"member_id": FieldErrorCode.INVALID})
         write.caller.role = MemberRole.MEMBER
         save_row(write=write, row=write.caller)
         new_owner.role = MemberRole.OWNER
         new_owner.is_guardian = True
         save_row(write=write, row=new_owner)
-        _replace_sync_epoch(family=write.family)
+        replace_sync_epoch(family=write.family)
 
 
-def leave_family(*, caller: Member) -> None:
-    with begin_family_write(caller=caller) as write:
-        _deactivate_member(write=write, member=write.caller)
-
-
-def remove_member(*, caller: Member, member_id: UUID) -> None:
+def set_guardian(*, caller: Member, member_id: UUID, is_guardian: bool) -> None:
+    """The owner is always a guardian, and a child profile never."""
     with begin_family_write(caller=caller) as write:
         authorize_owner(caller=write.caller)
         member = get_active_member(caller=write.caller, member_id=member_id)
-        _deactivate_member(write=write, member=member)
+        if member.is_guardian == is_guardian:
+            return
+        if member.is_owner or member.is_child:
+            raise ValidationFailedError({"is_guardian": FieldErrorCode.INVALID})
+        member.is_guardian = is_guardian
+        save_row(write=write, row=member)
+        replace_sync_epoch(family=write.family)
+
+
+def leave_family(*, caller: Member) -> None:
+    refuse_child_device(caller=caller)
+    with begin_family_write(caller=caller) as write:
+        deactivate_member(write=write, member=write.caller)
+
+
+def remove_member(*, caller: Member, member_id: UUID) -> None:
+    """A guardian may remove a child profile, and only the owner an adult."""
+    with begin_family_write(caller=caller) as write:
+        authorize_guardian(caller=write.caller)
+        member = get_active_member(caller=write.caller, member_id=member_id)
+        if not member.is_child:
+            authorize_owner(caller=write.caller)
+        deactivate_member(write=write, member=member)
 
 
 def delete_family(*, caller: Member) -> None:
     with begin_family_write(caller=caller) as write:
         authorize_owner(caller=write.caller)
-        member_count = Member.objects.filter(family=write.family, is_active=True).count()
-        if member_count > 1:
-            message = f"Family {write.family.id} has {member_count} active members"
+        if has_other_adults(member=write.caller):
+            message = f"Family {write.family.id} has other active adult members"
             raise ApiError(ErrorCode.FAMILY_HAS_MEMBERS, message)
         delete_family_contents(write=write)
         write.family.delete()
 
 
-def update_member(
-    *,
-    caller: Member,
-    member_id: UUID,
-    display_name: str | None = None,
-    interests: list[str] | None = None,
-) -> None:
+def update_member(*, caller: Member, member_id: UUID, **changes: Unpack[MemberFields]) -> None:
     with begin_family_write(caller=caller) as write:
         member = authorize_member(caller=write.caller, member_id=member_id)
-        if display_name is not None:
-            member.display_name = display_name
-            Account.objects.filter(members=member).update(display_name=display_name)
-        if interests is not None:
-            member.interests = interests
+        for name, value in changes.items():
+            setattr(member, name, value)
         save_row(write=write, row=member)
+        if "display_name" in changes:
+            Account.objects.filter(members=member).update(display_name=member.display_name)
+
+
+def deactivate_member(*, write: FamilyWrite, member: Member) -> None:
+    """The member's rows are kept. The invite code, which an adult may know, is replaced."""
+    if member.is_owner:
+        message = f"Member {member.id} is the owner and must transfer ownership first"
+        raise ApiError(ErrorCode.OWNERSHIP_NOT_TRANSFERRED, message)
+    member.is_active = False
+    member.is_guardian = False
+    save_row(write=write, row=member)
+    revoke_member_shares(write=write, member=member)
+    if member.is_child:
+        sign_out_child_devices(child=member)
+    else:
+        save_new_invite_code(family=write.family)
+    replace_sync_epoch(family=write.family)
 
 
 def _lock_account_without_family(*, account: Account) -> None:
@@ -126,22 +171,3 @@ def _lock_account_without_family(*, account: Account) -> None:
     if account.members.filter(is_active=True).exists():
         message = f"Account {account.id} is an active member of a family"
         raise ApiError(ErrorCode.ALREADY_IN_FAMILY, message)
-
-
-def _deactivate_member(*, write: FamilyWrite, member: Member) -> None:
-    """The member's rows are kept, and the invite code that they may know is replaced."""
-    if member.is_owner:
-        message = f"Member {member.id} is the owner and must transfer ownership first"
-        raise ApiError(ErrorCode.OWNERSHIP_NOT_TRANSFERRED, message)
-    member.is_active = False
-    member.is_guardian = False
-    save_row(write=write, row=member)
-    revoke_member_shares(write=write, member=member)
-    save_new_invite_code(family=write.family)
-    _replace_sync_epoch(family=write.family)
-
-
-def _replace_sync_epoch(*, family: Family) -> None:
-    """Call this after any change to which rows or fields a member may see."""
-    family.sync_epoch = uuid4()
-    family.save(update_fields=["sync_epoch"])

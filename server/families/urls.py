@@ -9,4 +9,5 @@ urlpatterns = [
     path("family/owner", views.FamilyOwnerView.as_view()),
     path("family/leave", views.FamilyLeaveView.as_view()),
     path("members/<uuid:member_id>", views.MemberDetailView.as_view()),
+    path("members/<uuid:member_id>/guardian", views.MemberGuardianView.as_view()),
 ]

@@ -5,7 +5,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import get_account
+from accounts.authentication import get_account, get_session
+from accounts.selectors import get_identity
 from accounts.serializers import AccountSerializer
 from core.openapi import describe_responses
 from core.rate_limits import get_client_ip
@@ -15,6 +16,7 @@ from families.authorization import get_caller
 from families.serializers import (
     FamilyCreateRequestSerializer,
     FamilyJoinRequestSerializer,
+    GuardianChangeRequestSerializer,
     MemberUpdateRequestSerializer,
     OwnerChangeRequestSerializer,
 )
@@ -30,7 +32,8 @@ class FamilyView(APIView):
         account = get_account(request)
         body = validate_input(FamilyCreateRequestSerializer, request.data)
         services.create_family(account=account, **body)
-        return Response(AccountSerializer(account).data, status=201)
+        identity = get_identity(session=get_session(request))
+        return Response(AccountSerializer(identity).data, status=201)
 
     @extend_schema(operation_id="delete_family", responses=describe_responses(204))
     def delete(self, request: Request) -> Response:
@@ -48,7 +51,8 @@ class FamilyJoinView(APIView):
         account = get_account(request)
         body = validate_input(FamilyJoinRequestSerializer, request.data)
         services.join_family(account=account, client_ip=get_client_ip(request), **body)
-        return Response(AccountSerializer(account).data)
+        identity = get_identity(session=get_session(request))
+        return Response(AccountSerializer(identity).data)
 
 
 class FamilyInviteCodeView(APIView):
@@ -95,4 +99,17 @@ class MemberDetailView(APIView):
     @extend_schema(operation_id="remove_member", responses=describe_responses(204))
     def delete(self, request: Request, member_id: UUID) -> Response:
         services.remove_member(caller=get_caller(request), member_id=member_id)
+        return Response(status=204)
+
+
+class MemberGuardianView(APIView):
+    @extend_schema(
+        operation_id="set_guardian",
+        request=GuardianChangeRequestSerializer,
+        responses=describe_responses(204),
+    )
+    def put(self, request: Request, member_id: UUID) -> Response:
+        caller = get_caller(request)
+        body = validate_input(GuardianChangeRequestSerializer, request.data)
+        services.set_guardian(caller=caller, member_id=member_id, **body)
         return Response(status=204)

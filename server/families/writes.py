@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from uuid import uuid4
 
 from django.db import transaction
 
@@ -43,6 +44,12 @@ def increment_revision(*, family: Family) -> None:
     """`family` must be locked."""
     family.current_revision += 1
     family.save(update_fields=["current_revision"])
+
+
+def replace_sync_epoch(*, family: Family) -> None:
+    """Call this after any change to which rows or fields a member may see."""
+    family.sync_epoch = uuid4()
+    family.save(update_fields=["sync_epoch"])
 
 
 def save_row(*, write: FamilyWrite, row: SyncedModel) -> None:

@@ -10,7 +10,7 @@ from django.db.models import QuerySet
 from books.models import Book
 from books.selectors import get_editable_book
 from core.errors import ApiError, ErrorCode
-from families.authorization import authorize_member
+from families.authorization import authorize_member, refuse_child_device
 from families.models import Member
 from families.writes import FamilyWrite, begin_family_write, save_row
 from files.images import delete_image
@@ -59,6 +59,7 @@ def reorder_tracks(
 
 
 def delete_file(*, caller: Member, member_id: UUID, file_id: UUID) -> None:
+    refuse_child_device(caller=caller)
     with begin_family_write(caller=caller) as write:
         member = authorize_member(caller=write.caller, member_id=member_id)
         tables = TABLE_BY_FILE_MODEL.values()

@@ -13,8 +13,8 @@ from rest_framework.authentication import BaseAuthentication
 from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 
-from accounts.authentication import get_session_account
-from accounts.models import Account
+from accounts.authentication import get_session_by_id
+from accounts.models import AuthSession
 from core.errors import ApiError, ErrorCode
 
 SIGNATURE_PARAMETER = "signature"
@@ -27,15 +27,15 @@ class SignedUrl:
     expires_at: datetime
 
 
-def create_signed_url(*, file_id: UUID, session_id: str) -> SignedUrl:
-    query = urlencode({SIGNATURE_PARAMETER: _create_signer(file_id).sign(session_id)})
+def create_signed_url(*, file_id: UUID, session_id: UUID) -> SignedUrl:
+    query = urlencode({SIGNATURE_PARAMETER: _create_signer(file_id).sign(str(session_id))})
     return SignedUrl(f"/files/{file_id}?{query}", timezone.now() + SIGNED_URL_LIFETIME)
 
 
 class SignedUrlAuthentication(BaseAuthentication):
     """Grants reading of the route's `file_id`, only while its `AuthSession` exists."""
 
-    def authenticate(self, request: Request) -> tuple[Account, None] | None:
+    def authenticate(self, request: Request) -> tuple[AuthSession, None] | None:
         signature = request.query_params.get(SIGNATURE_PARAMETER)
         if signature is None or request.method not in SAFE_METHODS:
             return None
@@ -45,7 +45,7 @@ class SignedUrlAuthentication(BaseAuthentication):
         except signing.BadSignature:
             message = "The URL's signature is invalid or has expired"
             raise ApiError(ErrorCode.NOT_AUTHENTICATED, message) from None
-        return get_session_account(session_id=session_id), None
+        return get_session_by_id(session_id=session_id), None
 
 
 class SignedUrlScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from books.selectors import get_book_for_member, get_editable_book
 from core.errors import FieldErrorCode, ValidationFailedError
-from families.authorization import authorize_member
+from families.authorization import authorize_member, refuse_child_device
 from families.models import Member
 from files.models import AudioTrack, EpubFile, FileKind, FileUpload
 from sync.models import TableName, Tombstone
@@ -38,6 +38,11 @@ def authorize_upload(*, caller: Member, description: UploadDescription) -> None:
         get_book_for_member(member=member, book_id=description.book_id)
     else:
         get_editable_book(member=member, book_id=description.book_id)
+    if description.kind == FileKind.EPUB:
+        epub_files = EpubFile.objects.filter(book_id=description.book_id)
+        if epub_files.exclude(id=description.upload_id).exists():
+            # The upload would delete the book's current EPUB.
+            refuse_child_device(caller=caller)
 
 
 def is_upload_complete(*, caller: Member, description: UploadDescription) -> bool:

@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import AccessTokenAuthentication, get_session_id
+from accounts.authentication import AccessTokenAuthentication, get_session
 from core.errors import ErrorCode
 from core.negotiation import IgnoreAcceptNegotiation
 from core.openapi import BINARY_REQUEST, describe_responses
@@ -98,7 +98,7 @@ class FileUrlView(APIView):
     )
     def post(self, request: Request, file_id: UUID) -> Response:
         file = get_file_for_member(member=get_caller(request), file_id=file_id)
-        signed_url = create_signed_url(file_id=file.id, session_id=get_session_id(request))
+        signed_url = create_signed_url(file_id=file.id, session_id=get_session(request).id)
         return Response(SignedUrlSerializer(signed_url).data)
 
 

@@ -97,6 +97,8 @@ class ReadingLog(MemberBookModel):
     progress_pct = models.PositiveSmallIntegerField(null=True)
     source = models.CharField(max_length=16, choices=LogSource)
     read_index = models.PositiveSmallIntegerField()
+    # Shared by the logs of members who read together.
+    group_id = models.UUIDField(null=True)
     created_at = models.DateTimeField()
 
     class Meta(MemberBookModel.Meta):

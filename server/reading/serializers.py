@@ -51,6 +51,7 @@ class ReadingLogSerializer(serializers.Serializer[Any]):
     progress_pct = serializers.IntegerField(allow_null=True)
     source = serializers.ChoiceField(LogSource.choices)  # type: ignore[assignment]
     read_index = serializers.IntegerField()
+    group_id = serializers.UUIDField(allow_null=True)
     created_at = serializers.DateTimeField()
 
 
@@ -115,6 +116,7 @@ class LogCreateRequestSerializer(LogRequestSerializer):
     seconds = serializers.IntegerField(min_value=1, max_value=MAX_LOG_SECONDS)
     source = serializers.ChoiceField(LogSource.choices)  # type: ignore[assignment]
     read_index = serializers.IntegerField(min_value=0, max_value=MAX_READ_INDEX)
+    group_id = serializers.UUIDField(allow_null=True, required=False)
 
 
 class LogUpdateRequestSerializer(LogRequestSerializer):

@@ -66,6 +66,7 @@ def create_reading_log(
     source: str,
     read_index: int,
     changed_at: datetime.datetime,
+    group_id: UUID | None = None,
     **fields: Unpack[LogFields],
 ) -> None:
     with begin_family_write(caller=caller) as write:
@@ -83,6 +84,7 @@ def create_reading_log(
             book=book,
             source=source,
             read_index=read_index,
+            group_id=group_id,
             created_at=changed_at,
             **fields,
         )

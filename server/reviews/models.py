@@ -21,7 +21,7 @@ class Share(models.Model):
     """A used share id. It is public while an item refers to it, and is never used again."""
 
     id = models.CharField(primary_key=True, max_length=64, db_collation="C")
-    # Null once the member's family has been deleted.
+    # Null once the member's family or account has been deleted.
     member = models.ForeignKey(Member, on_delete=models.SET_NULL, null=True, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
 

@@ -100,7 +100,7 @@ def _edit_item(
 ) -> None:
     """A change to a child profile's item ends its share, which covered the previous content."""
     is_changed = any(getattr(item, name) != value for name, value in changes.items())
-    if is_changed and author.account_id is None:
+    if is_changed and author.is_child:
         item.share = None
     for name, value in changes.items():
         setattr(item, name, value)

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from core.errors import ApiError, ErrorCode
-from families.authorization import authorize_member
+from families.authorization import authorize_member, refuse_child_device
 from families.models import Member
 from families.writes import FamilyWrite, begin_family_write, save_row
 from reviews.models import Excerpt, Review, Share
@@ -14,6 +14,7 @@ def publish_share(
     *, caller: Member, member_id: UUID, share_id: str, kind: str, item_id: str
 ) -> None:
     """A `share_id` that the member has used or revoked before changes nothing."""
+    refuse_child_device(caller=caller)
     with begin_family_write(caller=caller) as write:
         member = authorize_member(caller=write.caller, member_id=member_id)
         if _claim_share_id(member=member, share_id=share_id):

@@ -7,7 +7,6 @@ from django.test import Client
 
 from accounts.models import Account
 from accounts.services import create_auth_session
-from families.models import Member
 
 DATE = "2024-03-10"
 CHANGED_AT = "2024-03-10T12:00:00.000Z"
@@ -157,9 +156,7 @@ def create_user(display_name):
 
 
 def create_child_profile(guardian):
-    """Return the id of a new member without an account, in the family of `guardian`."""
-    family = Member.objects.get(id=guardian.member_id).family
-    child = Member.objects.create(
-        family=family, revision=family.current_revision, display_name="Pip"
-    )
-    return str(child.id)
+    """Return the id of a new child profile in the family of `guardian`."""
+    child_id = generate_id()
+    assert_success(guardian.send("POST", "/children", {"id": child_id, "display_name": "Pip"}))
+    return child_id

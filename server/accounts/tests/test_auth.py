@@ -39,6 +39,7 @@ def test_sign_up_returns_an_account_without_a_family():
         "email": EMAIL,
         "display_name": "Ada",
         "member_id": None,
+        "is_child_device": False,
     }
 
 

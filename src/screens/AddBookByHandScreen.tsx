@@ -43,7 +43,11 @@ export function AddBookByHandScreen({
     <BookForm
       draft={{ ...draft, has_paper_copy: files === undefined }}
       initialFiles={files}
-      notice={origin === 'isbn_not_found' ? t('books.form.isbnNotFound') : undefined}
+      notice={
+        origin === 'isbn_not_found'
+          ? t('books.form.isbnNotFound', { isbn: draft?.isbn ?? '' })
+          : undefined
+      }
       saveBook={saveBook}
       onSaved={origin === 'unmatched_list' ? () => navigation.goBack() : openBookDetail}
     />

@@ -120,14 +120,15 @@ export function BookForm({
       >
         <InlineAlert tone="info" message={notice} />
         <BookFormCover control={form.control} bookId={book?.id} editor={editor} />
-        {!book && (
-          <BookFormFiles
-            editor={editor}
-            picker={picker}
-            initialRefusals={initialFiles?.refusals ?? []}
-          />
-        )}
-        <BookFormFields form={form} hasAutoFocus={!book && !draft?.title} />
+        <BookFormFields form={form} hasAutoFocus={!book && !draft?.title}>
+          {!book && (
+            <BookFormFiles
+              editor={editor}
+              picker={picker}
+              initialRefusals={initialFiles?.refusals ?? []}
+            />
+          )}
+        </BookFormFields>
       </Screen>
       {blockedAction && (
         <ConfirmSheet

@@ -1,5 +1,5 @@
 import BookText from 'lucide-react-native/icons/book-text';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +12,15 @@ import { LIMITS } from '../../domain/validation';
 interface BookFormFieldsProps {
   form: UseFormReturn<BookFormInput, unknown, BookFormOutput>;
   hasAutoFocus: boolean;
+  /** Shown between the authors and the other optional fields. */
+  children: ReactNode;
 }
 
-export function BookFormFields({ form, hasAutoFocus }: BookFormFieldsProps): ReactElement {
+export function BookFormFields({
+  form,
+  hasAutoFocus,
+  children,
+}: BookFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, setFocus } = form;
   const { field: paperCopy } = useController({ control, name: 'has_paper_copy' });
@@ -50,6 +56,7 @@ export function BookFormFields({ form, hasAutoFocus }: BookFormFieldsProps): Rea
         returnKeyType="next"
         onSubmitEditing={() => setFocus('page_count')}
       />
+      {children}
       <FormTextField
         control={control}
         name="page_count"

@@ -72,7 +72,7 @@ export function Viewfinder({
           onUnavailable={camera.markUnavailable}
         />
       )}
-      <View aria-hidden style={styles.frame}>
+      <View aria-hidden style={[styles.frame, isCompact && styles.compactFrame]}>
         <Svg width="100%" height="100%" viewBox="0 0 220 120" fill="none" strokeLinecap="round">
           <Path d={CORNERS_PATH} stroke={frameColor} strokeWidth={3.5} />
           <Path d="M26 60H194" stroke={overlayColors.accentText} strokeWidth={2} />
@@ -113,6 +113,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: overlayColors.track,
   },
   frame: { width: '72%', maxWidth: 300, height: '62%' },
+  // Clears the torch button.
+  compactFrame: { width: '56%' },
   caption: {
     position: 'absolute',
     bottom: spacing.md,

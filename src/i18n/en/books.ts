@@ -63,7 +63,7 @@ export const books = {
     pageCountHint: 'Turns the page you reach into a percentage.',
     pageCountInvalid: 'Enter a whole number from 1 to {{max}}.',
     description: 'Description',
-    isbnNotFound: 'This ISBN is not in the catalog. Give the book a title, and it is ready.',
+    isbnNotFound: 'ISBN {{isbn}} is not in the catalog. A title is all it needs.',
     cover: 'Cover photo',
     addCover: 'Add a cover photo',
     changeCover: 'Change cover',

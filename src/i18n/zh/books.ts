@@ -61,7 +61,7 @@ export const books: ChineseTranslation<typeof english> = {
     pageCountHint: '用于把读到的页码换算成百分比。',
     pageCountInvalid: '请输入 1 到 {{max}} 之间的整数。',
     description: '简介',
-    isbnNotFound: '书目中没有这个 ISBN。填上书名就可以了。',
+    isbnNotFound: '书目中没有 ISBN {{isbn}}，填上书名就可以了。',
     cover: '封面照片',
     addCover: '添加封面照片',
     changeCover: '更换封面',

@@ -78,7 +78,7 @@ for (const variant of screenshotVariants) {
     await getButton(page, common.add).click();
     await getButton(page, catalog.options.scan).click();
     await presentBarcode(page, '9780306406157');
-    await expect(getVisibleText(page, books.form.isbnNotFound)).toBeVisible();
+    await expect(getButton(page, books.form.addCover)).toBeVisible();
     await device.saveScreenshot('form-not-found');
 
     const track = createSampleTrack('Chapter 01 - Down the Rabbit-Hole (read by Grandma).mp3');

@@ -62,6 +62,7 @@ export function createLog(draft: TablesDraft, request: Schemas['LogCreateRequest
     progress_pct: request.progress_pct ?? null,
     source: request.source ?? 'manual',
     read_index: request.read_index ?? 0,
+    group_id: request.group_id ?? null,
     created_at: request.changed_at,
   };
   draft.putRow('reading_logs', log);

@@ -9,6 +9,7 @@ import { errors as enErrors } from './en/errors';
 import { family as enFamily } from './en/family';
 import { files as enFiles } from './en/files';
 import { growth as enGrowth } from './en/growth';
+import { imports as enImports } from './en/imports';
 import { profile as enProfile } from './en/profile';
 import { reader as enReader } from './en/reader';
 import { reading as enReading } from './en/reading';
@@ -26,6 +27,7 @@ import { errors as zhErrors } from './zh/errors';
 import { family as zhFamily } from './zh/family';
 import { files as zhFiles } from './zh/files';
 import { growth as zhGrowth } from './zh/growth';
+import { imports as zhImports } from './zh/imports';
 import { profile as zhProfile } from './zh/profile';
 import { reader as zhReader } from './zh/reader';
 import { reading as zhReading } from './zh/reading';
@@ -47,6 +49,7 @@ export const resources = {
       family: enFamily,
       files: enFiles,
       growth: enGrowth,
+      imports: enImports,
       profile: enProfile,
       reader: enReader,
       reading: enReading,
@@ -68,6 +71,7 @@ export const resources = {
       family: zhFamily,
       files: zhFiles,
       growth: zhGrowth,
+      imports: zhImports,
       profile: zhProfile,
       reader: zhReader,
       reading: zhReading,

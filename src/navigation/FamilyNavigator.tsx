@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 
 import { AboutScreen } from '../screens/AboutScreen';
-import { AddBookScreen } from '../screens/AddBookScreen';
 import { AddBookByHandScreen } from '../screens/AddBookByHandScreen';
+import { AddBookScreen } from '../screens/AddBookScreen';
 import { AudioPlayerScreen } from '../screens/AudioPlayerScreen';
 import { BookDetailScreen } from '../screens/BookDetailScreen';
 import { BookFilesScreen } from '../screens/BookFilesScreen';
+import { ChildProfileScreen } from '../screens/ChildProfileScreen';
+import { DevicesScreen } from '../screens/DevicesScreen';
 import { DownloadsScreen } from '../screens/DownloadsScreen';
 import { EditBookScreen } from '../screens/EditBookScreen';
 import { ExcerptEditorScreen } from '../screens/ExcerptEditorScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { PublicItemsScreen } from '../screens/PublicItemsScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
+import { ReadingHistoryScreen } from '../screens/ReadingHistoryScreen';
 import { RecordNarrationScreen } from '../screens/RecordNarrationScreen';
 import { ReviewEditorScreen } from '../screens/ReviewEditorScreen';
 import { ScanBookScreen } from '../screens/ScanBookScreen';
+import { SchoolLogScreen } from '../screens/SchoolLogScreen';
 import { UnsyncedChangesScreen } from '../screens/UnsyncedChangesScreen';
 import { WordDetailScreen } from '../screens/WordDetailScreen';
 import { WordListScreen } from '../screens/WordListScreen';
@@ -46,6 +51,11 @@ export function FamilyNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="RecordNarration" component={RecordNarrationScreen} />
+      <Stack.Screen name="ReadingHistory" component={ReadingHistoryScreen} />
+      <Stack.Screen name="SchoolLog" component={SchoolLogScreen} />
+      <Stack.Screen name="ChildProfile" component={ChildProfileScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>

@@ -23,6 +23,8 @@ export type RootStackParamList = {
   Welcome: undefined;
   SignIn: AuthDraft | undefined;
   SignUp: AuthDraft | undefined;
+  PasswordRecovery: AuthDraft;
+  PairDevice: undefined;
   FamilySetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   BookDetail: { bookId: string };
@@ -41,6 +43,11 @@ export type RootStackParamList = {
   WordReview: { bookId?: string } | undefined;
   AudioPlayer: { bookId: string; trackId?: string };
   RecordNarration: { bookId: string };
+  ReadingHistory: { memberId?: string } | undefined;
+  SchoolLog: { memberId: string };
+  ChildProfile: { memberId: string };
+  Import: undefined;
+  Devices: undefined;
   UnsyncedChanges: undefined;
   About: undefined;
 };

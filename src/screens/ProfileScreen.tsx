@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListGroup } from '../components/ListGroup';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
+import { DataGroups } from '../features/account/DataGroups';
 import { InviteCard } from '../features/family/InviteCard';
 import { MemberList } from '../features/family/MemberList';
 import { DownloadsRow } from '../features/files/DownloadsRow';
@@ -50,6 +51,7 @@ export function ProfileScreen(): ReactElement | null {
           <PublicItemsRow />
         </ListGroup>
         <SettingsGroup />
+        <DataGroups />
         <AccountGroup serverUrl={session.serverUrl} />
       </View>
     </Screen>

@@ -1,0 +1,3 @@
+export function DataGroups(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImportRow(): null {
+  return null;
+}

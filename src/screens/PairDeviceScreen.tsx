@@ -1,0 +1,3 @@
+export function PairDeviceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasswordRecoveryScreen(): null {
+  return null;
+}

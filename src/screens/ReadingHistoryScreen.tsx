@@ -1,0 +1,3 @@
+export function ReadingHistoryScreen(): null {
+  return null;
+}

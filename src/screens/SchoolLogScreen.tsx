@@ -1,0 +1,3 @@
+export function SchoolLogScreen(): null {
+  return null;
+}

@@ -55,6 +55,7 @@ export function DownloadButton({ files, name }: DownloadButtonProps): ReactEleme
     default:
       return (
         <IconButton
+          variant="plain"
           icon={X}
           label={t('files.download.cancel', { name })}
           onPress={cancelDownloads}

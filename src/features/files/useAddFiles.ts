@@ -5,6 +5,7 @@ import type { Book } from '../../api/types';
 import { useSheet, type SheetController } from '../../components/useSheet';
 import { findEpub } from '../../domain/bookFiles';
 import { useDevice } from '../../state/appServices';
+import { showToast } from '../../state/toastStore';
 import { useSnapshot, useWriteContext } from '../../sync/hooks';
 import { useTransfers } from '../../transfers/hooks';
 import { attachEpub, attachTracks } from './attachFiles';
@@ -38,6 +39,10 @@ export function useAddFiles(book: Book, canManage: boolean): AddFiles {
       if (findEpub(tables.epub_files, book.id)) replaceSheet.open(epub);
       else await attachEpub(target, epub);
       return refusals;
+    },
+    // The causes are listed at the top of the screen, which may have scrolled away.
+    onSuccess({ length: count }) {
+      if (count > 0) showToast({ message: t('files.refusedCount', { count }), tone: 'error' });
     },
   });
 

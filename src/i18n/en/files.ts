@@ -2,6 +2,8 @@ export const files = {
   title: 'Files',
   amount: '{{transferred}} of {{total}}',
   refusal: '{{fileName}}: {{cause}}',
+  refusedCount_one: '{{count}} file was not added',
+  refusedCount_other: '{{count}} files were not added',
   kinds: {
     epub: 'EPUB',
     audio: 'Audiobook',

@@ -5,6 +5,7 @@ export const files: ChineseTranslation<typeof english> = {
   title: '文件',
   amount: '{{transferred}} / {{total}}',
   refusal: '{{fileName}}：{{cause}}',
+  refusedCount_other: '{{count}} 个文件未添加',
   kinds: { epub: 'EPUB', audio: '有声书', narration: '家人朗读', cover: '封面', avatar: '头像' },
   trackCount_other: '{{count}} 段音频',
   status: {

@@ -1,11 +1,12 @@
 import Slider from '@react-native-community/slider';
+import type { LucideIcon } from 'lucide-react-native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { FadeInView } from '../../components/FadeInView';
 import { Text } from '../../components/Text';
@@ -17,12 +18,8 @@ import type { ReaderTheme } from '../../theme/readerThemes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { sizes, spacing } from '../../theme/tokens';
 import { BarButton } from './BarButton';
+import type { ReaderLayout } from './readerLayout';
 import { useProgressText } from './useProgressText';
-
-const MAX_BAR_WIDTH = 520;
-const LINE_HEIGHT_RATIO = 1.3;
-/** The width of "100% · 12 min left" in the monospaced font, as a multiple of the font size. */
-const PROGRESS_TEXT_WIDTH_EM = 10.8;
 
 export type BarAction = 'close' | 'contents' | 'search' | 'settings';
 
@@ -33,7 +30,7 @@ interface FloatingBarProps extends Pick<ViewProps, 'onLayout'> {
   title: string;
   settings: ReaderSettings;
   theme: ReaderTheme;
-  bottom: number;
+  layout: ReaderLayout;
   isRightToLeft: boolean;
   onAction: (action: BarAction) => void;
 }
@@ -44,7 +41,7 @@ export function FloatingBar({
   title,
   settings,
   theme,
-  bottom,
+  layout,
   isRightToLeft,
   onAction,
   onLayout,
@@ -54,18 +51,15 @@ export function FloatingBar({
   const { colors } = useTheme();
   const progressText = useProgressText(location, 'short');
   const [draggedPercent, setDraggedPercent] = useState<number | null>(null);
-  const width = Math.min(useWindowDimensions().width - 2 * spacing.md, MAX_BAR_WIDTH);
-  const fontSize = settings.barFontSize;
-  const isSummaryInline =
-    fontSize * PROGRESS_TEXT_WIDTH_EM <= width - 4 * sizes.touchTarget - spacing.sm;
+  const { isSummaryInline } = layout;
 
-  const frameStyle = { bottom, width };
+  const frameStyle = { bottom: layout.barBottom, width: layout.barWidth };
   const surfaceStyle = {
     backgroundColor: theme.bar,
     borderColor: theme.border,
     opacity: settings.overlayOpacity,
   };
-  const fontStyle = { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
+  const fontStyle = { fontSize: settings.barFontSize, lineHeight: layout.barLineHeight };
   const titleStyle = { ...fontStyle, color: theme.text };
   const progressStyle = { ...fontStyle, color: theme.textSecondary };
 
@@ -109,7 +103,7 @@ export function FloatingBar({
     </View>
   );
 
-  function renderButton(action: BarAction, icon: typeof List): ReactElement {
+  function renderButton(action: BarAction, icon: LucideIcon): ReactElement {
     const label = t(`reader.bar.${action}`);
     return (
       <BarButton icon={icon} label={label} color={theme.text} onPress={() => onAction(action)} />
@@ -125,7 +119,7 @@ export function FloatingBar({
       {!isSummaryInline && summary}
       <View style={styles.sliderRow}>
         <Slider
-          aria-label={t('reader.bar.position')}
+          accessibilityLabel={t('reader.bar.position')}
           tapToSeek
           inverted={isRightToLeft}
           maximumValue={100}

@@ -67,7 +67,7 @@ export function ReaderControls({
           title={location.tocLabel ?? bookTitle}
           settings={settings}
           theme={theme}
-          bottom={layout.barBottom}
+          layout={layout}
           isRightToLeft={epub.pageProgression === 'rtl'}
           onAction={(action) => actions[action]()}
           onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}

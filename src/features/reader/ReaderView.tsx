@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Book, EpubFile } from '../../api/types';
@@ -49,7 +49,7 @@ export function ReaderView({
   const styles = useStyles();
   const isFocused = useIsFocused();
   const { settings, theme } = appearance;
-  const layout = calculateLayout(settings, useSafeAreaInsets());
+  const layout = calculateLayout(settings, useSafeAreaInsets(), useWindowDimensions().width);
   const opening = useOpeningTarget(file, routeLocation);
   const connection = useReaderHost({
     file,

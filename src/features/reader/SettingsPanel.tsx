@@ -20,7 +20,7 @@ import { ThemeSwatches } from './ThemeSwatches';
 import type { ChangeSettings } from './useReaderAppearance';
 
 /** From the panel's top to the safe area's bottom: the Bar section, and the bar at its highest. */
-const RESERVED_HEIGHT = 452;
+const RESERVED_HEIGHT = 460;
 
 const SECTIONS = ['text', 'page', 'bar'] as const;
 

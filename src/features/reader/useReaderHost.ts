@@ -29,7 +29,7 @@ export interface HostConnection {
   attachWebView: (handle: WebViewHandle | null) => void;
 }
 
-/** Changes only when the page must be laid out again, and so not for the bar's settings. */
+/** Changes only when the page must be laid out again. */
 function usePageSettings({ settings, theme, layout }: HostInputs): ReaderPageSettings {
   const isMotionReduced = useReducedMotion();
   const { mode, font, fontScale, lineSpacing } = settings;

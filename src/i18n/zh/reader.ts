@@ -86,7 +86,7 @@ export const reader: ChineseTranslation<typeof english> = {
   commandFailed: '操作没有成功，请重试。',
   download: {
     title: '正在下载',
-    message: '下载完成后会自动打开，之后离线也能读。',
+    message: '下载后自动打开，离线也能读。',
     offlineTitle: '离线',
     offlineMessage: '这本书还没下载到这台设备，联网后会自动打开。',
     failedTitle: '下载中断了',

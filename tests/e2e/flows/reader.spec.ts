@@ -76,7 +76,7 @@ test('a saved excerpt is highlighted, and opens at its location without moving t
     .toMatchObject([{ text: SENTENCE, location: expect.stringMatching(/^The River Bank · \d%$/) }]);
   await goToChapter(page, 'The Wild Wood');
   await getButton(page, 'Close book').click();
-  await expect.poll(async () => (await fetchState(api, novel)).progress_pct).toBeGreaterThan(60);
+  await expect.poll(async () => (await fetchState(api, novel))?.progress_pct).toBeGreaterThan(60);
   const expectedState = await fetchState(api, novel);
 
   await page.getByRole('radio', { name: /Excerpts/ }).click();

@@ -51,7 +51,7 @@ test('P1: a device that opens a stale position and reads nothing is offered the 
   const { page } = await openSignedInDevice(novel.owner);
   await openNovel(page);
   await goToChapter(page, 'The Wild Wood');
-  await expect.poll(async () => (await fetchState(api, novel)).progress_pct).toBeGreaterThan(60);
+  await expect.poll(async () => (await fetchState(api, novel))?.progress_pct).toBeGreaterThan(60);
   const laterState = await fetchState(api, novel);
 
   await startReading(staleDevice.page);

@@ -65,7 +65,7 @@ export const files: ChineseTranslation<typeof english> = {
   book: {
     add: '添加文件',
     addNarration: '添加朗读文件',
-    limits: 'EPUB 最大 100 MB；MP3、M4A 每段最大 500 MB。',
+    limits: 'EPUB 限 100 MB，MP3、M4A 限 500 MB',
     trackLimits: 'MP3、M4A 每段最大 500 MB。',
     emptyTitle: '还没有文件',
     emptyMessage: '添加 EPUB 就能在这里阅读，添加音频就能收听。',

@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,9 +22,13 @@ interface EntryChoicesProps {
 export function EntryChoices({ entry, choiceIndex, onChoose }: EntryChoicesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Several readings start collapsed, so that all of them are in view. A press expands one.
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(
+    entry.readings.length === 1 ? 0 : null,
+  );
   const choices = [
     ...entry.readings.map((reading, index) => (
-      <ReadingSummary key={index} reading={reading} isCollapsed={index !== choiceIndex} />
+      <ReadingSummary key={index} reading={reading} isCollapsed={index !== expandedIndex} />
     )),
     ...entry.senses.map((sense, index) => (
       <View key={index}>
@@ -36,6 +40,11 @@ export function EntryChoices({ entry, choiceIndex, onChoose }: EntryChoicesProps
     )),
   ];
 
+  function selectChoice(index: number): void {
+    setExpandedIndex(index);
+    onChoose(index);
+  }
+
   return (
     <ListGroup>
       {choices.map((choice, index) => {
@@ -45,7 +54,7 @@ export function EntryChoices({ entry, choiceIndex, onChoose }: EntryChoicesProps
             key={index}
             role="radio"
             aria-checked={isChosen}
-            onPress={() => onChoose(index)}
+            onPress={() => selectChoice(index)}
             style={styles.row}
           >
             <View style={styles.choice}>{choice}</View>

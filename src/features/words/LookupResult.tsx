@@ -60,6 +60,7 @@ export function LookupResult({ lookup }: { lookup: Lookup }): ReactElement {
       )}
       {match && (
         <EntryChoices
+          key={match.entry.headword}
           entry={match.entry}
           choiceIndex={lookup.choiceIndex}
           onChoose={(index) => lookup.selectChoice(index)}

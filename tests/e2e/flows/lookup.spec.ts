@@ -111,3 +111,16 @@ test('a word with no entry is saved, and opens in its book', async ({
 
   await expect(page.getByTestId('reader-progress')).toBeVisible();
 });
+
+test('Select as excerpt hands the sentence to the selection toolbar', async ({
+  api,
+  openSignedInDevice,
+}) => {
+  const { page } = await openSignedInDevice((await createPrimer(api)).owner);
+  await openPrimer(page);
+  await pressText(page, 'Mole');
+
+  await getButton(page, 'Select as excerpt').click();
+
+  await expect(page.getByRole('toolbar')).toBeVisible();
+});

@@ -57,6 +57,8 @@ export async function startTemporaryServer(
     `--bind=${loopbackHost}:${port}`,
     `--workers=${options.workerCount ?? 2}`,
     '--graceful-timeout=2',
+    // Longer than a client's idle timeout, so that the server never closes a connection in reuse.
+    '--keep-alive=75',
     '--no-control-socket',
   ];
 

@@ -8,6 +8,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FamilySetupScreen } from '../screens/FamilySetupScreen';
+import { PairDeviceScreen } from '../screens/PairDeviceScreen';
+import { PasswordRecoveryScreen } from '../screens/PasswordRecoveryScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -55,6 +57,8 @@ function SessionNavigator({ engineStore }: RootNavigatorProps): ReactElement {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="PasswordRecovery" component={PasswordRecoveryScreen} />
+          <Stack.Screen name="PairDevice" component={PairDeviceScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     );

@@ -6,6 +6,7 @@ import type { Device } from '../device/types';
 
 const SESSION_KEY = 'v1/session';
 const REFRESH_TOKEN_KEY = 'refresh_token';
+const MAX_DEVICE_NAME_LENGTH = 100;
 
 export interface SignedInSession {
   status: 'signed_in';
@@ -59,12 +60,31 @@ export class SessionManager {
     }
   }
 
-  signUp(serverUrl: string, body: Schemas['SignUpRequest']): Promise<void> {
+  signUp(serverUrl: string, fields: Schemas['SignUpRequest']): Promise<void> {
+    const body = this.addDeviceName(fields);
     return this.authenticate(serverUrl, (client) => client.POST('/auth/signup', { body }));
   }
 
-  signIn(serverUrl: string, body: Schemas['SignInRequest']): Promise<void> {
+  signIn(serverUrl: string, fields: Schemas['SignInRequest']): Promise<void> {
+    const body = this.addDeviceName(fields);
     return this.authenticate(serverUrl, (client) => client.POST('/auth/signin', { body }));
+  }
+
+  /** Signs this device in as one child profile. */
+  pairDevice(serverUrl: string, code: string): Promise<void> {
+    const body = this.addDeviceName({ code });
+    return this.authenticate(serverUrl, (client) => client.POST('/auth/pair', { body }));
+  }
+
+  /** Sets a new password with a recovery code, and signs in. */
+  confirmRecovery(
+    serverUrl: string,
+    fields: { email: string; code: string; new_password: string },
+  ): Promise<void> {
+    const body = this.addDeviceName(fields);
+    return this.authenticate(serverUrl, (client) =>
+      client.POST('/auth/recovery/confirm', { body }),
+    );
   }
 
   /** Works offline. Queued writes stay on the device for the account's next sign-in. */
@@ -96,6 +116,10 @@ export class SessionManager {
       throw new Error(`session status is ${session.status}, expected signed_in`);
     }
     return session;
+  }
+
+  private addDeviceName<Fields>(fields: Fields): Fields & { device_name: string } {
+    return { ...fields, device_name: this.device.getDeviceName().slice(0, MAX_DEVICE_NAME_LENGTH) };
   }
 
   private async authenticate(

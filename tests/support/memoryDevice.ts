@@ -51,5 +51,6 @@ export function createMemoryDevice({ fetch, clock }) {
     clock,
     fetch,
     createUuid: randomUUID,
+    getDeviceName: () => 'Test phone',
   };
 }

@@ -12,6 +12,8 @@ export const errors = {
     email_taken: 'An account with this e-mail already exists.',
     password_too_common: 'This password is too easy to guess.',
     invite_code_not_found: 'This code is wrong or has expired.',
+    wrong_password: 'This password is wrong.',
+    code_not_found: 'This code is wrong, used or has expired.',
     future_date: 'Choose today or an earlier day.',
   },
   api: {
@@ -36,6 +38,9 @@ export const errors = {
     archive_bomb: 'This book unpacks to an unreasonable size, so it was not added.',
     checksum_mismatch: 'The file changed on its way to the server. Please try again.',
     no_longer_shared: 'No longer shared',
+    email_not_configured:
+      'This server cannot send e-mail. Ask the person who runs it for a recovery code.',
+    sign_up_closed: 'This server is not taking new accounts. Ask the person who runs it.',
     throttled: 'Too many attempts. Wait a few minutes and try again.',
     server_error: 'The server had a problem. Please try again.',
   },

@@ -15,6 +15,8 @@ export const errors: ChineseTranslation<typeof english> = {
     email_taken: '这个邮箱已经注册过了。',
     password_too_common: '这个密码太容易被猜到。',
     invite_code_not_found: '邀请码有误或已过期。',
+    wrong_password: '密码不正确。',
+    code_not_found: '验证码有误、已使用或已过期。',
     future_date: '请选择今天或更早的日期。',
   },
   api: {
@@ -38,6 +40,8 @@ export const errors: ChineseTranslation<typeof english> = {
     archive_bomb: '这本书解压后体积异常，未能添加。',
     checksum_mismatch: '文件在上传途中发生了变化，请重试。',
     no_longer_shared: '已停止分享',
+    email_not_configured: '此服务器无法发送邮件。请向服务器管理员索取恢复码。',
+    sign_up_closed: '此服务器已关闭注册，请联系服务器管理员。',
     throttled: '尝试次数过多，请过几分钟再试。',
     server_error: '服务器出了问题，请重试。',
   },

@@ -2,7 +2,8 @@ import pytest
 
 pytest.register_assert_rewrite("tests.support")
 
-from tests.support import ApiClient, create_user  # noqa: E402
+from children.tests.support import pair_device, send_guardian_change  # noqa: E402
+from tests.support import ApiClient, assert_success, create_child_profile, create_user  # noqa: E402
 
 
 @pytest.fixture(autouse=True)
@@ -34,6 +35,27 @@ def member(owner):
     user = create_user("Mateo")
     user.join_family_of(owner)
     return user
+
+
+@pytest.fixture
+def guardian(owner):
+    """A guardian in the family of `owner`."""
+    user = create_user("Greta")
+    user.join_family_of(owner)
+    assert_success(send_guardian_change(owner, user.member_id))
+    return user
+
+
+@pytest.fixture
+def child_id(owner):
+    """A child profile in the family of `owner`."""
+    return create_child_profile(owner)
+
+
+@pytest.fixture
+def child_device(owner, child_id):
+    """A device that is signed in as `child_id`."""
+    return pair_device(owner, child_id)
 
 
 @pytest.fixture

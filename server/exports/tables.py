@@ -133,7 +133,8 @@ def _read_word_tables(directory: str, *, members: QuerySet[Member]) -> Iterator[
 
 
 def _filter_by_members(rows: QuerySet[Any], members: QuerySet[Member]) -> QuerySet[Any]:
-    return rows.filter(member__in=members).annotate(member_name=F("member__display_name"))
+    named_rows: QuerySet[Any] = rows.annotate(member_name=F("member__display_name"))
+    return named_rows.filter(member__in=members)
 
 
 def _read_table(directory: str, name: str, rows: QuerySet[Any]) -> ExportTable:

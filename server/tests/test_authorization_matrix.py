@@ -4,35 +4,42 @@ A new operation fails here until it has an entry in `tests/authorization` or `PU
 """
 
 from dataclasses import astuple, fields
+from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 from django.apps import apps
 
 from families.models import Family, Member, SyncedModel
 from files.models import FileUpload, Image
-from files.tests.samples import build_epub, build_mp3
+from files.tests.samples import build_mp3
 from files.tests.support import (
     Upload,
     send_file_delete,
     send_track_order,
     send_track_update,
-    upload_file,
-    upload_image,
 )
 from reviews.tests.support import (
-    create_excerpt,
-    create_review,
-    publish_item,
     send_excerpt_create,
     send_excerpt_delete,
     send_excerpt_update,
     send_review,
 )
-from tests.authorization import books, families, files, reference_data, reviews, words
+from tests.authorization import (
+    accounts,
+    books,
+    children,
+    families,
+    files,
+    reference_data,
+    reviews,
+    words,
+)
 from tests.authorization.entry import Target
+from tests.authorization.targets import create_target
 from tests.openapi import OPERATIONS
 from tests.support import create_user, generate_id
-from words.tests.support import save_word, send_word, send_word_review
+from words.tests.support import send_word, send_word_review
 
 PUBLIC_OPERATIONS = {
     "GET /health",
@@ -40,32 +47,26 @@ PUBLIC_OPERATIONS = {
     "POST /auth/signin",
     "POST /auth/refresh",
     "POST /auth/signout",
+    "POST /auth/pair",
+    "POST /auth/recovery",
+    "POST /auth/recovery/confirm",
     "GET /public/{share_id}",
 }
 MATRIX = {
     operation: entry
-    for area in (families, books, files, reviews, words, reference_data)
+    for area in (accounts, families, children, books, files, reviews, words, reference_data)
     for operation, entry in area.ENTRIES.items()
 }
 
 
 @pytest.fixture
-def target(owner):
-    book_id = owner.create_book(title="The Secret Garden")
-    unfinished_upload = Upload(owner, book_id, build_mp3())
-    unfinished_upload.send_chunk(0, 1_000)
-    return Target(
-        member_id=owner.member_id,
-        book_id=book_id,
-        log_id=owner.create_log(book_id),
-        epub_file_id=upload_file(owner, book_id, build_epub(), kind="epub"),
-        track_id=upload_file(owner, book_id, kind="narration"),
-        upload_id=unfinished_upload.id,
-        image_id=upload_image(owner, f"/books/{book_id}/cover"),
-        excerpt_id=create_excerpt(owner, book_id),
-        share_id=publish_item(owner, create_review(owner, book_id)),
-        word_id=save_word(owner, book_id),
-    )
+def target(owner, child_device):
+    return create_target(author=owner, owner=owner, child_id=child_device.member_id)
+
+
+@pytest.fixture
+def child_target(owner, child_device):
+    return create_target(author=child_device, owner=owner, child_id=child_device.member_id)
 
 
 @pytest.fixture
@@ -86,12 +87,21 @@ def read_family_rows(target):
     return rows
 
 
+def read_text(response):
+    content = response.getvalue()
+    if response.get("Content-Type") == "application/zip":
+        with ZipFile(BytesIO(content)) as archive:
+            content = b"".join(archive.read(name) for name in archive.namelist())
+    return content.decode()
+
+
 def assert_no_family_data(response, target):
     """An error message may repeat an id from the request, so only successes are checked for ids."""
     private_values = ["Reed", "Olivia", "The Secret Garden"]
     if response.status_code < 300:
         private_values += astuple(target)
-    assert [value for value in private_values if value in response.content.decode()] == []
+    text = read_text(response)
+    assert [value for value in private_values if value in text] == []
 
 
 def test_every_operation_has_an_entry():
@@ -127,6 +137,32 @@ def test_a_member_cannot_write_another_members_rows(target, member, operation):
 
     assert response.status_code == entry.member
     assert (read_family_rows(target) != rows_before) == entry.changes_own_membership
+
+
+@pytest.mark.parametrize("operation", MATRIX)
+@pytest.mark.parametrize(
+    ("caller_name", "target_name", "column"),
+    [
+        ("child_device", "target", "child_device"),
+        ("child_device", "child_target", "own_child_device"),
+        ("guardian", "target", "guardian"),
+        ("guardian", "child_target", "guardian_for_child"),
+        ("member", "child_target", "member"),
+    ],
+)
+def test_only_a_guardian_and_the_childs_device_act_for_a_child(
+    request, operation, caller_name, target_name, column
+):
+    caller = request.getfixturevalue(caller_name)
+    target = request.getfixturevalue(target_name)
+    entry = MATRIX[operation]
+    rows_before = read_family_rows(target)
+
+    response = entry.send(caller, target)
+
+    assert response.status_code == (getattr(entry, column) or entry.member)
+    if response.status_code >= 400:
+        assert read_family_rows(target) == rows_before
 
 
 @pytest.mark.parametrize(

@@ -13,7 +13,9 @@ ENTRIES = {
         )
     ),
     "DELETE /books/{book_id}": describe_owner_only(
-        lambda client, target: client.send("DELETE", f"/books/{target.book_id}")
+        lambda client, target: client.send("DELETE", f"/books/{target.book_id}"),
+        guardian_for_child=403,
+        own_child_device=403,
     ),
     "PUT /books/{book_id}/state": describe_owner_only(
         lambda client, target: client.send_status_change(

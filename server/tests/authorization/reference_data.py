@@ -8,6 +8,8 @@ ENTRIES = {
         outsider=200,
         removed_member=403,
         member=200,
+        guardian_for_child=200,
+        own_child_device=200,
     ),
     # The catalog is empty in this test.
     "GET /catalog/isbn/{isbn}": Entry(
@@ -15,12 +17,16 @@ ENTRIES = {
         outsider=404,
         removed_member=403,
         member=404,
+        guardian_for_child=404,
+        own_child_device=404,
     ),
     "POST /dictionary/lookup": Entry(
         lambda client, target: client.send("POST", "/dictionary/lookup", {"forms": ["mole"]}),
         outsider=200,
         removed_member=200,
         member=200,
+        guardian_for_child=200,
+        own_child_device=200,
     ),
     "GET /files/{file_id}/dictionary": describe_family_only(
         lambda client, target: client.send("GET", f"/files/{target.epub_file_id}/dictionary")

@@ -37,7 +37,8 @@ ENTRIES = {
             target.excerpt_id,
             member_id=target.member_id,
             kind="excerpt",
-        )
+        ),
+        own_child_device=403,
     ),
     "DELETE /shares/{share_id}": describe_owner_only(
         lambda client, target: send_revoke(client, target.share_id, target.member_id)

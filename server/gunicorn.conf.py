@@ -4,6 +4,8 @@ import os
 import socket
 from typing import Any
 
+from core.log_format import RedactingFormatter
+
 STALLED_CONNECTION_TIMEOUT_SECONDS = 120
 
 wsgi_app = "config.wsgi"
@@ -17,6 +19,12 @@ threads = int(os.environ.get("WEB_THREADS", "24"))
 preload_app = True
 # The control socket has one default path per user, on which several instances would collide.
 control_socket_disable = True
+
+
+def on_starting(server: Any) -> None:
+    """Gunicorn's error log quotes the URL of a request that it cannot parse or finish."""
+    for handler in server.log.error_log.handlers:
+        handler.setFormatter(RedactingFormatter())
 
 
 def when_ready(server: Any) -> None:

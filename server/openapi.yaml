@@ -1843,6 +1843,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PublicShare'
+            text/html:
+              schema:
+                type: string
           description: ''
         4XX:
           content:
@@ -1856,6 +1859,15 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+            text/html:
+              schema:
+                type: string
+          description: ''
   /shares/{share_id}:
     put:
       operationId: publish_share

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.http import HttpResponseBase
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -8,7 +9,7 @@ from rest_framework.views import APIView
 
 from core.errors import ApiError, ErrorCode
 from core.negotiation import IgnoreAcceptNegotiation
-from core.openapi import describe_responses
+from core.openapi import describe_responses, error_serializer
 from core.serializers import MemberQuerySerializer
 from core.validation import validate_input
 from core.views import PublicAPIView
@@ -125,7 +126,13 @@ class PublicShareView(PublicAPIView):
         }
 
     @extend_schema(
-        operation_id="get_public_share", responses=describe_responses(200, PublicShareSerializer)
+        operation_id="get_public_share",
+        responses={
+            **describe_responses(200, PublicShareSerializer),
+            (200, "text/html"): OpenApiTypes.STR,
+            404: error_serializer,
+            (404, "text/html"): OpenApiTypes.STR,
+        },
     )
     def get(self, request: Request, share_id: str) -> HttpResponseBase:
         """Replies with an HTML page unless `Accept` prefers `application/json`."""

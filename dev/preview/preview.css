@@ -22,3 +22,8 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on, and paints the thumb teal. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
+}

@@ -36,6 +36,8 @@ interface SheetModalProps {
   /** The draggable part, below the handle. */
   header: ReactNode;
   children: ReactNode;
+  /** False leaves the screen behind undimmed, for a sheet about something on it. */
+  hasScrim?: boolean;
   /** Called for a drag, a press on the scrim, Android's Back and VoiceOver's escape gesture. */
   onRequestClose: () => void;
   onClosed?: () => void;
@@ -47,6 +49,7 @@ export function SheetModal({
   label,
   header,
   children,
+  hasScrim = true,
   onRequestClose,
   onClosed,
 }: SheetModalProps): ReactElement {
@@ -122,7 +125,10 @@ export function SheetModal({
       onDismiss={onClosed}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, hasScrim && styles.scrim, scrimStyle]}
+        >
           <Pressable
             testID="sheet-scrim"
             tabIndex={-1}

@@ -16,9 +16,6 @@ import {
 import type { ByteSource } from './types';
 import { assertReadable } from './zipRecord';
 
-/** The page needs an origin for its blob URLs. `.invalid` never resolves, and nothing requests it. */
-export const READER_BASE_URL = 'https://reader.invalid/';
-
 export interface ReaderHostOptions extends OpenOptions {
   source: ByteSource;
   postMessage(message: string): void;

@@ -6,11 +6,11 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
+import { SearchField } from '../../components/SearchField';
 import { countActiveFilters, type ShelfFilter } from '../../domain/shelf';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSnapshot } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
-import { ShelfSearchField } from './ShelfSearchField';
 import type { Shelf, StatusFilter } from './useShelf';
 
 const STATUS_FILTERS: StatusFilter[] = ['all', 'reading', 'want', 'finished', 'paused'];
@@ -59,11 +59,15 @@ export function ShelfControls({ shelf, onOpenFilter }: ShelfControlsProps): Reac
   return (
     <View>
       <View style={styles.searchRow}>
-        <ShelfSearchField
-          query={criteria.query}
-          onChange={(query) => updateCriteria({ query })}
-          onFocus={shelf.prepareSearch}
-        />
+        <View style={styles.searchField}>
+          <SearchField
+            label={t('books.shelf.search')}
+            placeholder={t('books.shelf.searchPlaceholder')}
+            query={criteria.query}
+            onChange={(query) => updateCriteria({ query })}
+            onFocus={shelf.prepareSearch}
+          />
+        </View>
         <IconButton
           icon={SlidersHorizontal}
           variant={filterCount > 0 ? 'tonal' : 'raised'}
@@ -102,6 +106,7 @@ export function ShelfControls({ shelf, onOpenFilter }: ShelfControlsProps): Reac
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  searchField: { flex: 1 },
   statusScroller: { marginTop: spacing.sm, marginHorizontal: -sizes.gutter },
   statusChips: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
   activeFilters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

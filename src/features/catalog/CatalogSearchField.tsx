@@ -39,7 +39,7 @@ export function CatalogSearchField({ query, onChange }: CatalogSearchFieldProps)
           <IconButton
             variant="plain"
             icon={X}
-            label={t('books.shelf.clearSearch')}
+            label={t('common.clearSearch')}
             onPress={() => onChange('')}
           />
         )

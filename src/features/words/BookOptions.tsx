@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { foldText, splitFoldedWords } from '../../domain/shelfSearch';
-import { SearchField } from './SearchField';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 const MAX_ROW_COUNT = 30;

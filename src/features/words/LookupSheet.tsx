@@ -102,6 +102,7 @@ export function LookupSheet({
       isOpen={isOpen}
       label={t('words.lookup.title')}
       header={header}
+      hasScrim={false}
       onRequestClose={onClose}
       onClosed={onClosed}
     >

@@ -6,12 +6,12 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
+import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../components/useSheet';
 import { listWordBooks, WORD_STATES } from '../../domain/savedWords';
 import { createStyles } from '../../theme/createStyles';
 import { BookOptions } from './BookOptions';
-import { SearchField } from './SearchField';
 import { useBookLabel } from './useBookLabel';
 import type { WordList } from './useWordList';
 

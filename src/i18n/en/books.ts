@@ -6,7 +6,6 @@ export const books = {
     openProfile: 'Your profile',
     search: 'Search the shelf',
     searchPlaceholder: 'Title, author or ISBN',
-    clearSearch: 'Clear search',
     statusFilter: 'Filter by your status',
     all: 'All',
     continueReading: 'Continue reading',
@@ -104,7 +103,6 @@ export const books = {
   delete: {
     action: 'Delete book',
     title: 'Delete “{{title}}”?',
-    message: 'The book and everyone’s progress and logs are deleted for good.',
     logsCaption: 'Also deleted',
     logCount_one: '{{count}} log',
     logCount_other: '{{count}} logs',

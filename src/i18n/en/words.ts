@@ -45,7 +45,6 @@ export const words = {
     title: 'Word List',
     search: 'Search words',
     searchPlaceholder: 'Word, pinyin or meaning',
-    clearSearch: 'Clear search',
     stateFilter: 'Review state',
     bookFilter: 'Filter by book',
     removeBookFilter: 'Remove filter {{title}}',

@@ -8,7 +8,6 @@ export const books: ChineseTranslation<typeof english> = {
     openProfile: '个人资料',
     search: '搜索书架',
     searchPlaceholder: '书名、作者或 ISBN',
-    clearSearch: '清除搜索',
     statusFilter: '按我的状态筛选',
     all: '全部',
     continueReading: '继续阅读',
@@ -96,7 +95,6 @@ export const books: ChineseTranslation<typeof english> = {
   delete: {
     action: '删除图书',
     title: '要删除《{{title}}》吗？',
-    message: '这本书和每个人的进度、记录都将被永久删除。',
     logsCaption: '同时删除',
     logCount_other: '{{count}} 条记录',
     archiveInstead: '改为归档',

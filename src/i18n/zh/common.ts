@@ -6,6 +6,7 @@ export const common: ChineseTranslation<typeof english> = {
   add: '添加',
   back: '返回',
   cancel: '取消',
+  clearSearch: '清除搜索',
   close: '关闭',
   delete: '删除',
   done: '完成',

@@ -39,7 +39,6 @@ export const words: ChineseTranslation<typeof english> = {
     title: '生词本',
     search: '搜索生词',
     searchPlaceholder: '词语、拼音或释义',
-    clearSearch: '清除搜索',
     stateFilter: '复习状态',
     bookFilter: '按图书筛选',
     removeBookFilter: '移除筛选 {{title}}',

@@ -4,22 +4,26 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { createStyles } from '../../theme/createStyles';
-import { useTheme } from '../../theme/ThemeProvider';
+import { createStyles } from '../theme/createStyles';
+import { useTheme } from '../theme/ThemeProvider';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
-interface ShelfSearchFieldProps {
+interface SearchFieldProps {
+  label: string;
+  placeholder?: string;
   query: string;
   onChange: (query: string) => void;
-  onFocus: () => void;
+  onFocus?: () => void;
 }
 
-export function ShelfSearchField({
+export function SearchField({
+  label,
+  placeholder = label,
   query,
   onChange,
   onFocus,
-}: ShelfSearchFieldProps): ReactElement {
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -27,7 +31,7 @@ export function ShelfSearchField({
 
   function handleFocus(): void {
     setIsFocused(true);
-    onFocus();
+    onFocus?.();
   }
 
   return (
@@ -35,8 +39,8 @@ export function ShelfSearchField({
       <Icon icon={Search} color="textSecondary" />
       <TextInput
         role="searchbox"
-        aria-label={t('books.shelf.search')}
-        placeholder={t('books.shelf.searchPlaceholder')}
+        aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.accentText}
         keyboardAppearance={scheme}
@@ -53,7 +57,7 @@ export function ShelfSearchField({
         <IconButton
           variant="plain"
           icon={X}
-          label={t('books.shelf.clearSearch')}
+          label={t('common.clearSearch')}
           onPress={() => onChange('')}
         />
       )}
@@ -63,7 +67,6 @@ export function ShelfSearchField({
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing, typography }) => ({
   box: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 14,

@@ -26,6 +26,7 @@ def test_the_family_sees_a_log(owner, member, book_id):
         "progress_pct": None,
         "source": "manual",
         "read_index": 0,
+        "group_id": None,
         "created_at": CHANGED_AT,
     }
 

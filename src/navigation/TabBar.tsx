@@ -12,6 +12,8 @@ import { Platform, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { MiniPlayer } from '../features/audio/MiniPlayer';
+import { useBookPlayer } from '../playback/hooks';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
 import { maxFontScales } from '../theme/typography';
@@ -23,27 +25,38 @@ const tabIcons: Record<keyof TabParamList, LucideIcon> = {
   Profile: UserRound,
 };
 
-/** Overlays the screens, which clear it through `BottomTabBarHeightContext`. */
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+/** Overlays the screens, which clear it and the mini player through `BottomTabBarHeightContext`. */
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  const styles = useOverlayStyles();
+  const player = useBookPlayer();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  return (
+    <View
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={styles.overlay}
+    >
+      {player && (
+        <View style={styles.miniPlayer}>
+          <MiniPlayer player={player} />
+        </View>
+      )}
+      <TabList {...props} />
+    </View>
+  );
+}
+
+function TabList({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const isAndroid = Platform.OS === 'android';
   const capsuleStyles = useCapsuleStyles();
   const materialStyles = useMaterialStyles();
   const styles = isAndroid ? materialStyles : capsuleStyles;
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const insetStyle = {
     paddingBottom: isAndroid ? insets.bottom : Math.max(insets.bottom - spacing.sm, spacing.lg),
   };
 
   return (
-    <View
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.dock, insetStyle]}
-    >
+    <View style={[styles.dock, insetStyle]}>
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -87,11 +100,18 @@ export function TabBar({
   );
 }
 
-const dockPosition = { position: 'absolute', left: 0, right: 0, bottom: 0 } as const;
+const useOverlayStyles = createStyles(() => ({
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  miniPlayer: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+}));
 
 const useCapsuleStyles = createStyles(({ colors, radii, sizes }) => ({
   dock: {
-    ...dockPosition,
     alignItems: 'center',
     paddingHorizontal: sizes.gutter,
     pointerEvents: 'box-none',
@@ -121,7 +141,6 @@ const useCapsuleStyles = createStyles(({ colors, radii, sizes }) => ({
 
 const useMaterialStyles = createStyles(({ colors, radii, sizes }) => ({
   dock: {
-    ...dockPosition,
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,
     backgroundColor: colors.card,

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MINI_PLAYER_HEIGHT } from '../features/audio/MiniPlayer';
+import { useBookPlayer } from '../playback/hooks';
 import { dismissToast, useToastStore } from '../state/toastStore';
 import { createStyles } from '../theme/createStyles';
 import { sizes, spacing } from '../theme/tokens';
@@ -17,12 +19,13 @@ import { useAnnouncement } from '../components/useAnnouncement';
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 6000;
 
-/** Renders the toast of `toastStore` above the tab bar or a screen's footer. */
+/** Renders the toast of `toastStore` above the tab bar and the mini player, or a screen's footer. */
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const miniPlayerOffset = useBookPlayer() ? MINI_PLAYER_HEIGHT + spacing.sm : 0;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -41,7 +44,7 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const isError = toast.tone === 'error';
-  const offsetStyle = { bottom: insets.bottom + sizes.tabBar + spacing.xxl };
+  const offsetStyle = { bottom: insets.bottom + sizes.tabBar + miniPlayerOffset + spacing.xxl };
 
   return (
     <View style={[styles.host, offsetStyle]}>

@@ -141,11 +141,11 @@ export class BookPlayer {
     this.controller.handleEvent(event);
   }
 
-  /** Follows changed rows. Returns false if the current track is no longer one of `tracks`. */
+  /** Follows changed rows. Returns false if the track is deleted or the reading is a past one. */
   updateTracks(tracks: readonly AudioTrack[]): boolean {
     const previous = this.store.getState();
     const track = tracks.find(({ id }) => id === previous.track.id);
-    if (!track) {
+    if (!track || !this.session.isCurrentReading()) {
       this.session.discardMove();
       return false;
     }

@@ -29,6 +29,7 @@ export interface ListeningSessionOptions {
 export class ListeningSession {
   private readonly options: ListeningSessionOptions;
   private readonly timeLog: ReadingSession;
+  private readonly readIndex: number;
   /** Null unless audio is playing. */
   private countedUntilMs: number | null = null;
   private playedMsSinceSave = 0;
@@ -43,7 +44,13 @@ export class ListeningSession {
     const { engine, memberId } = context;
     this.options = options;
     this.timeLog = engine.sessionRecorder.startSession({ memberId, bookId, source: 'audio' });
+    this.readIndex = this.getState().read_index;
     this.knownPosition = getAudioPosition(this.getState());
+  }
+
+  /** False once "Read again" has started another reading, which resets the position. */
+  isCurrentReading(): boolean {
+    return this.getState().read_index === this.readIndex;
   }
 
   /** Logs and returns the playing time since the previous call. */

@@ -1,7 +1,8 @@
 import { deleteBook } from '../../src/sync/actions/bookActions';
 import { removeFile } from '../../src/sync/actions/fileActions';
+import { setStatus, startReread } from '../../src/sync/actions/readingActions';
 import { createListeningFamily, flushPromises } from '../support/listeningPhone';
-import { createErrorResponse, syncPhones } from '../support/testFamily';
+import { createErrorResponse, signIn, syncPhones } from '../support/testFamily';
 import { waitUntil } from '../support/waitUntil';
 
 const TWO_TRACKS = [
@@ -186,6 +187,25 @@ describe('stopping', () => {
     await tom.phone.sessionManager.signOut();
     await flushPromises();
     expect(tom.audio.output.state).toBe('idle');
+  });
+
+  test('signing out keeps the position and the time for the next sign-in', async () => {
+    const { tom, bookId } = await startListening();
+    await tom.playFor(70);
+    await tom.phone.sessionManager.signOut();
+    await signIn(tom.phone, 'Tom');
+    expect(tom.getState(bookId).audio_position_seconds).toBe(70);
+    expect(tom.phone.listRows('reading_logs')).toMatchObject([{ seconds: 70 }]);
+  });
+
+  test('reading again closes the player and leaves the position reset', async () => {
+    const { tom, bookId } = await startListening();
+    await tom.playFor(20);
+    await setStatus(tom.phone.context, bookId, 'finished');
+    await startReread(tom.phone.context, bookId);
+    await flushPromises();
+    expect(tom.player).toBeNull();
+    expect(tom.getState(bookId).audio_track_id).toBeNull();
   });
 
   test('deleting the track stops the audio', async () => {

@@ -11,5 +11,6 @@ export function useTimeLeftText(playback: Pick<Playback, 'tracks' | 'track' | 's
   const { formatMinutes } = useFormatters();
   const { rate } = useListeningPreferences();
   const remainingSeconds = calculateRemainingSeconds(playback.tracks, playback) / rate;
+  if (remainingSeconds === 0) return t('audio.player.noTimeLeft');
   return t('audio.player.timeLeft', { time: formatMinutes(Math.ceil(remainingSeconds / 60)) });
 }

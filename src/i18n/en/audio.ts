@@ -17,6 +17,7 @@ export const audio = {
     narratedBy: 'Narrated by {{name}}',
     formerMember: 'a former member',
     timeLeft: '{{time}} left',
+    noTimeLeft: 'The end',
     downloaded: 'Downloaded',
     streaming: 'Streaming',
     notDownloaded: 'Not downloaded',

@@ -20,6 +20,7 @@ export const audio: ChineseTranslation<typeof english> = {
     narratedBy: '{{name}} 朗读',
     formerMember: '以前的成员',
     timeLeft: '还剩 {{time}}',
+    noTimeLeft: '已播完',
     downloaded: '已下载',
     streaming: '在线播放',
     notDownloaded: '未下载',

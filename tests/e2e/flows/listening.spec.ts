@@ -7,6 +7,7 @@ import {
   dragPositionToEnd,
   expectAudible,
   getPositionSeconds,
+  saveAudioPosition,
 } from '../support/listeningSteps';
 import { getButton, getVisibleText, openBook, selectOption } from '../support/readingSteps';
 
@@ -90,6 +91,26 @@ test('the mini player follows the lock screen, and closing it stops the audio', 
 
   await expect(getButton(page, 'Open player: Chapter 2')).toBeHidden();
   await expect.poll(() => getAudioOutput(page)).toMatchObject({ url: '', isPlaying: false });
+});
+
+test("another device's position is offered, and plays once accepted", async ({
+  api,
+  openSignedInDevice,
+}) => {
+  const { owner, bookId, lastTrackId } = await createAudiobook(api);
+  const device = await openSignedInDevice(owner);
+  const { page } = device;
+  await startListening(page);
+  await getButton(page, 'Pause').click();
+  await saveAudioPosition(owner, bookId, { track_id: lastTrackId, seconds: 20 });
+  await device.returnToForeground();
+  await expect(getVisibleText(page, /you reached 0:20 in “Chapter 2”/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chapter 1' })).toBeVisible();
+
+  await getButton(page, 'Continue there').click();
+
+  await expect(page.getByRole('heading', { name: 'Chapter 2' })).toBeVisible();
+  await expect.poll(() => getPositionSeconds(page)).toBeGreaterThan(20);
 });
 
 test('dragging to the end asks before finishing the book', async ({ api, openSignedInDevice }) => {

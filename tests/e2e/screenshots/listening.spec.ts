@@ -10,6 +10,7 @@ import {
   createAudiobook,
   dragPositionToEnd,
   expectAudible,
+  saveAudioPosition,
   uploadTone,
   waitForRecordedSeconds,
 } from '../support/listeningSteps';
@@ -28,7 +29,7 @@ for (const variant of screenshotVariants) {
   const { audio, common } = textsByLanguage[variant.language];
 
   test(`player ${variant.name}`, async ({ api, openSignedInDevice }) => {
-    const { owner, bookId } = await createAudiobook(api);
+    const { owner, bookId, lastTrackId } = await createAudiobook(api);
     const track = { title: NARRATION_TITLE, fixture: 'tone-40s.m4a', kind: 'narration' } as const;
     await uploadTone(api, await api.addMember(owner, 'Nainai'), bookId, track);
     const device = await openSignedInDevice(owner, variant);
@@ -67,6 +68,18 @@ for (const variant of screenshotVariants) {
     await dragPositionToEnd(page);
     await expect(getButton(page, audio.player.markFinished)).toBeVisible();
     await device.saveScreenshot('player-ended');
+
+    await saveAudioPosition(owner, bookId, { track_id: lastTrackId, seconds: 20 });
+    await device.returnToForeground();
+    await expect(getButton(page, audio.player.goThere)).toBeVisible();
+    await device.saveScreenshot('player-other-device');
+
+    await owner.client.DELETE('/files/{file_id}', {
+      params: { path: { file_id: lastTrackId }, query: { member_id: owner.memberId } },
+    });
+    await device.returnToForeground();
+    await expect(page.getByRole('heading', { name: audio.idle.title })).toBeVisible();
+    await device.saveScreenshot('player-track-removed');
   });
 
   test(`recorder ${variant.name}`, async ({ api, openSignedInDevice }) => {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import type { ApiMember } from '../../../dev/demo/apiActions';
 import { getAudioOutput } from './deviceControls';
-import type { TestApi } from './TestApi';
+import { getLocalDate, type TestApi } from './TestApi';
 
 export const AUDIOBOOK_TITLE = 'Peter Pan';
 
@@ -21,13 +21,33 @@ export function uploadTone(
 export async function createAudiobook(api: TestApi) {
   const owner = await api.createFamily();
   const bookId = await api.createBook(owner, { title: AUDIOBOOK_TITLE, authors: ['J. M. Barrie'] });
+  const trackIds: string[] = [];
   for (const [title, fixture] of [
     ['Chapter 1', 'tone-40s.mp3'],
     ['Chapter 2', 'tone-40s.m4a'],
   ] as const) {
-    await uploadTone(api, owner, bookId, { title, fixture, kind: 'audio' });
+    trackIds.push(await uploadTone(api, owner, bookId, { title, fixture, kind: 'audio' }));
   }
-  return { owner, bookId };
+  return { owner, bookId, lastTrackId: trackIds.at(-1)! };
+}
+
+/** Saves a position, as another of the member's devices would. */
+export async function saveAudioPosition(
+  member: ApiMember,
+  bookId: string,
+  audio: { track_id: string; seconds: number },
+): Promise<void> {
+  await member.client.PUT('/books/{book_id}/position', {
+    params: { path: { book_id: bookId } },
+    body: {
+      audio,
+      member_id: member.memberId,
+      read_index: 0,
+      progress_pct: null,
+      date: getLocalDate(),
+      changed_at: new Date().toISOString(),
+    },
+  });
 }
 
 /** Waits until the audio output's position advances. */

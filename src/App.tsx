@@ -96,6 +96,10 @@ function AppContent({ runtime }: { runtime: Runtime }): ReactElement {
     void i18n.changeLanguage(language);
   }, [language]);
 
+  useLayoutEffect(() => {
+    device.setAppearance(preferences.appearance);
+  }, [device, preferences.appearance]);
+
   useEffect(() => device.hideSplashScreen(), [device]);
 
   return (

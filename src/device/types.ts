@@ -86,6 +86,8 @@ export interface Device {
   /** The model, such as `iPad` or `Pixel 8`. It does not name the owner. */
   getDeviceName(): string;
   hideSplashScreen(): void;
+  /** Sets the colour scheme of the system's dialogs, pickers and keyboards within the app. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
 }
 
 export interface AppConfig {

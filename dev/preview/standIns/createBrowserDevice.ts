@@ -71,5 +71,7 @@ export async function createBrowserDevice(): Promise<Device> {
     getLanguageTags: () => [...navigator.languages],
     getDeviceName: () => 'Browser preview',
     hideSplashScreen: () => document.getElementById('splash-screen')?.remove(),
+    // A page cannot set the colour scheme of the browser's own dialogs.
+    setAppearance: () => undefined,
   };
 }

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { Device } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { setAppearance } from './appearance';
 import { createAudioPlayer } from './audioPlayer';
 import { BarcodeScanner } from './BarcodeScanner';
 import { clipboard } from './clipboard';
@@ -50,5 +51,6 @@ export function createNativeDevice(): Device {
     getLanguageTags,
     getDeviceName,
     hideSplashScreen,
+    setAppearance,
   };
 }

@@ -1,6 +1,9 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { WebView as SystemWebView } from 'react-native-webview';
-import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
+import type {
+  DataDetectorTypes,
+  ShouldStartLoadRequest,
+} from 'react-native-webview/lib/WebViewTypes';
 
 import type { WebViewProps } from '../webView';
 
@@ -10,6 +13,10 @@ const BASE_URL = 'https://reader.hearthleaf.invalid/';
 // The library opens a URL outside its whitelist in another app, so every URL must pass it.
 const ALL_ORIGINS = ['*'];
 
+// On iOS the library warns whenever this prop is a new array.
+const DATA_DETECTOR_TYPES: DataDetectorTypes[] = ['none'];
+
+/** iOS calls this for the initial load. Android does not, and passes `url` only. */
 function isLoadAllowed({ url, isTopFrame, navigationType }: ShouldStartLoadRequest): boolean {
   const isInitialLoad = url === BASE_URL && navigationType === 'other';
   const isLocalSubframe = !isTopFrame && /^(about|blob):/.test(url);
@@ -43,7 +50,7 @@ export function WebView({
       originWhitelist={ALL_ORIGINS}
       allowFileAccess={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}

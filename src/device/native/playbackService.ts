@@ -31,8 +31,12 @@ function emitCommand(command: RemoteCommand): void {
   playerEvents.emit({ type: 'remote', command });
 }
 
-/** Forwards the player's events to `playerEvents`. Android runs it on every start of its service. */
-export function runPlaybackService(): Promise<void> {
+/**
+ * Forwards the player's events to `playerEvents`. Android runs it as a headless task on every start
+ * of its service, and fires timers in the background only while such a task is pending. `fetch`
+ * resolves through a timer, so the returned promise never settles.
+ */
+export function runPlaybackService(): Promise<never> {
   const { addEventListener } = TrackPlayer;
   subscriptions.forEach((subscription) => subscription.remove());
   subscriptions = [
@@ -58,5 +62,5 @@ export function runPlaybackService(): Promise<void> {
       emitCommand({ name: 'seek', positionSeconds: position }),
     ),
   ];
-  return Promise.resolve();
+  return new Promise(() => {});
 }

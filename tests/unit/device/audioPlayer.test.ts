@@ -24,10 +24,10 @@ jest.mock('react-native-track-player/lib/src/TrackPlayerModule', () => {
 
 const track = { source: { path: 'a.m4a' }, title: 'One', artist: 'Anna', artworkPath: 'a.jpg' };
 
-async function collectEvents(nativeEvents) {
+function collectEvents(nativeEvents) {
   const events = [];
   const unsubscribe = createAudioPlayer().subscribe((event) => events.push(event));
-  await runPlaybackService();
+  void runPlaybackService();
   nativeEvents.forEach(([name, payload]) => DeviceEventEmitter.emit(name, payload));
   unsubscribe();
   return events;
@@ -92,15 +92,15 @@ test.each([
     { position: 5 },
     { type: 'remote', command: { name: 'seek', positionSeconds: 5 } },
   ],
-])('translates %s', async (name, payload, expectedEvent) => {
-  expect(await collectEvents([[name, payload]])).toEqual([expectedEvent]);
+])('translates %s', (name, payload, expectedEvent) => {
+  expect(collectEvents([[name, payload]])).toEqual([expectedEvent]);
 });
 
 test.each([
   [true, 'loading'],
   [false, 'paused'],
-])('with playWhenReady %s, reports ready as %s', async (playWhenReady, state) => {
-  const events = await collectEvents([
+])('with playWhenReady %s, reports ready as %s', (playWhenReady, state) => {
+  const events = collectEvents([
     ['playback-play-when-ready-changed', { playWhenReady }],
     ['playback-state', { state: 'ready' }],
   ]);
@@ -108,8 +108,17 @@ test.each([
   expect(events).toEqual([{ type: 'state', state }]);
 });
 
-test('emits an event once after the service restarts', async () => {
-  await runPlaybackService();
+test('emits an event once after the service restarts', () => {
+  void runPlaybackService();
 
-  expect(await collectEvents([['remote-play']])).toHaveLength(1);
+  expect(collectEvents([['remote-play']])).toHaveLength(1);
+});
+
+test('keeps the headless task pending, so that timers fire in the background', async () => {
+  const onSettled = jest.fn();
+
+  void runPlaybackService().then(onSettled, onSettled);
+  await new Promise((resolve) => setImmediate(resolve));
+
+  expect(onSettled).not.toHaveBeenCalled();
 });

@@ -21,8 +21,14 @@ test.each([
   [{ url: `blob:${baseUrl}1`, isTopFrame: true }, false],
   [{ url: 'https://books.test/', isTopFrame: false }, false],
   [{ url: 'tel:123', isTopFrame: true }, false],
+  [{ url: `blob:${baseUrl}1` }, true],
+  [{ url: 'https://books.test/' }, false],
 ])('for the load %j, returns %s', (request, isAllowed) => {
   expect(renderWebView().onShouldStartLoadWithRequest(request)).toBe(isAllowed);
+});
+
+test('passes the same dataDetectorTypes array on every render', () => {
+  expect(renderWebView().dataDetectorTypes).toBe(renderWebView().dataDetectorTypes);
 });
 
 test('passes the text of a page message to onMessage', () => {

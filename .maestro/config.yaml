@@ -1,0 +1,3 @@
+flows:
+  - 'check-*'
+testOutputDir: output/maestro

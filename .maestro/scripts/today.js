@@ -1,0 +1,7 @@
+/* global output */
+
+output.today = new Date().toLocaleDateString('en-US', {
+  year: 'numeric',
+  month: 'long',
+  day: 'numeric',
+});

@@ -25,7 +25,8 @@ class SyncPage:
 def get_sync_page(*, caller: Member, encoded_cursor: str) -> SyncPage:
     """`caller.family` must have been read before this call: its revision is the upper bound.
 
-    A row that changes between two pages moves above that bound, so the next sync delivers it.
+    A row that changes during the sync moves above that bound, so the sync goes on with a new
+    bound. After its last page the device therefore lacks no row.
     """
     family = caller.family
     cursor = decode_cursor(encoded_cursor)
@@ -37,10 +38,15 @@ def get_sync_page(*, caller: Member, encoded_cursor: str) -> SyncPage:
     until_revision = cursor.until_revision or family.current_revision
     rows, next_page_cursor = _read_page(caller=caller, cursor=cursor, until_revision=until_revision)
     final_cursor = Cursor(sync_epoch=cursor.sync_epoch, since_revision=until_revision)
+    is_idle = cursor.since_revision == until_revision
+    has_more = next_page_cursor is not None or (
+        not is_idle
+        and Family.objects.filter(id=family.id, current_revision__gt=until_revision).exists()
+    )
     return SyncPage(
         member_id=caller.id,
         cursor=encode_cursor(next_page_cursor or final_cursor),
-        has_more=next_page_cursor is not None,
+        has_more=has_more,
         is_reset=is_reset,
         rows={table.name: rows.get(table.name, []) for table in ROW_TABLES},
         tombstones=rows.get(TOMBSTONE_TABLE.name, []),

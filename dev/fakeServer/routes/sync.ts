@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import type { Row, SyncPage, TableName } from '../../../src/api/types';
+import { canActFor } from '../../../src/domain/members';
 import { TABLE_NAMES } from '../../../src/domain/tables';
 import { getCaller } from '../authorization';
 import type { FamilyStore, RowVersion } from '../FamilyStore';
@@ -58,7 +59,11 @@ function listRemainingChanges(caller: Membership, cursor: SyncCursor): Change[] 
   return caller.store
     .listVersions()
     .filter(({ revision }) => revision > cursor.sinceRevision && revision <= untilRevision)
-    .filter(({ privateToId }) => privateToId === null || privateToId === caller.member.id)
+    .filter(
+      ({ privateToId }) =>
+        privateToId === null ||
+        canActFor(caller.member, caller.store.getRow('members', privateToId)),
+    )
     .flatMap((version) => findChange(caller, version, cursor.sinceRevision === 0) ?? [])
     .filter((change) => !lastKey || compareSortKeys(change, lastKey) > 0)
     .sort(compareSortKeys);
@@ -105,7 +110,7 @@ function buildSyncPage(caller: Membership, encodedCursor: string, pageSize: numb
   return {
     member_id: member.id,
     cursor: encodeCursor(nextCursor),
-    has_more: hasMore,
+    has_more: hasMore || untilRevision < store.revision,
     is_reset: isReset,
     rows: groupRowsByTable(changes),
     tombstones: changes.filter(({ row }) => !row).map(({ table, id }) => ({ table, id })),

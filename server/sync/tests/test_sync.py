@@ -119,5 +119,5 @@ def test_a_page_makes_one_query_per_table(owner, django_assert_num_queries, book
     for _ in range(book_count):
         owner.create_log(owner.create_book())
     # Authentication, the caller, twelve tables and the tombstones.
-    with django_assert_num_queries(15):
+    with django_assert_num_queries(16):
         owner.get_page(cursor)

@@ -29,7 +29,8 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
 
   const facts: string[] = [];
   if (book.page_count !== null) facts.push(t('books.detail.pageCount', { count: book.page_count }));
-  if (adder) facts.push(t('books.detail.addedBy', { name: adder.display_name }));
+  // A deleted account leaves its member with no name.
+  if (adder?.display_name) facts.push(t('books.detail.addedBy', { name: adder.display_name }));
   if (book.isbn !== null) facts.push(t('books.detail.isbn', { isbn: book.isbn }));
 
   return (

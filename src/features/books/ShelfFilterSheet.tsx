@@ -37,7 +37,9 @@ export function ShelfFilterSheet({
   const { members, books } = useSnapshot().tables;
   const { filter, sort } = shelf.criteria;
   const adderIds = new Set([...books.values()].map((book) => book.added_by_id));
-  const adders = sortMembers(members).filter(({ id, is_active }) => is_active || adderIds.has(id));
+  const adders = sortMembers(members).filter(
+    ({ id, is_active, display_name }) => is_active || (display_name !== '' && adderIds.has(id)),
+  );
 
   function updateFilter(changes: Partial<ShelfFilter>): void {
     shelf.updateCriteria({ filter: { ...filter, ...changes } });

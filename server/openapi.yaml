@@ -1562,6 +1562,58 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: An unexpected fault
+  /imports:
+    post:
+      operationId: import_books
+      parameters:
+      - in: query
+        name: date_order
+        schema:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          minLength: 1
+      - in: query
+        name: dry_run
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReply'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request was refused
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An unexpected fault
   /logs:
     post:
       operationId: create_reading_log
@@ -2467,6 +2519,17 @@ components:
             $ref: '#/components/schemas/CatalogEntry'
       required:
       - entries
+    CauseEnum:
+      enum:
+      - too_large
+      - too_many_rows
+      - not_csv
+      - not_utf8
+      - no_rows
+      - no_title_column
+      - malformed_csv
+      - ambiguous_dates
+      type: string
     ChildCreateRequest:
       type: object
       properties:
@@ -2883,6 +2946,12 @@ components:
       - code_not_found
       - wrong_password
       - future_date
+    FileFormatEnum:
+      enum:
+      - goodreads
+      - storygraph
+      - spreadsheet
+      type: string
     GuardianChangeRequest:
       type: object
       properties:
@@ -2890,6 +2959,123 @@ components:
           type: boolean
       required:
       - is_guardian
+    ImportRefusal:
+      type: object
+      properties:
+        cause:
+          $ref: '#/components/schemas/CauseEnum'
+        row_number:
+          type: integer
+          nullable: true
+        value:
+          type: string
+          nullable: true
+      required:
+      - cause
+      - row_number
+      - value
+    ImportReply:
+      type: object
+      description: Exactly one of the two is null.
+      properties:
+        refusal:
+          allOf:
+          - $ref: '#/components/schemas/ImportRefusal'
+          nullable: true
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/ImportSummary'
+          nullable: true
+      required:
+      - refusal
+      - summary
+    ImportSkippedRow:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        title:
+          type: string
+        reason:
+          $ref: '#/components/schemas/ImportSkippedRowReasonEnum'
+      required:
+      - reason
+      - row_number
+      - title
+    ImportSkippedRowReasonEnum:
+      enum:
+      - missing_title
+      - title_too_long
+      - too_many_cells
+      - not_a_book
+      - duplicate_row
+      type: string
+    ImportSummary:
+      type: object
+      properties:
+        file_format:
+          $ref: '#/components/schemas/FileFormatEnum'
+        row_count:
+          type: integer
+        added_book_count:
+          type: integer
+        matched_book_count:
+          type: integer
+        skipped_count:
+          type: integer
+        status_count:
+          type: integer
+        undated_count:
+          type: integer
+        review_count:
+          type: integer
+        warning_count:
+          type: integer
+        skipped_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSkippedRow'
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportWarning'
+      required:
+      - added_book_count
+      - file_format
+      - matched_book_count
+      - review_count
+      - row_count
+      - skipped_count
+      - skipped_rows
+      - status_count
+      - undated_count
+      - warning_count
+      - warnings
+    ImportWarning:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        title:
+          type: string
+        reason:
+          $ref: '#/components/schemas/ImportWarningReasonEnum'
+      required:
+      - reason
+      - row_number
+      - title
+    ImportWarningReasonEnum:
+      enum:
+      - invalid_isbn
+      - rounded_isbn
+      - invalid_date
+      - unknown_status
+      - invalid_rating
+      - review_without_rating
+      - review_truncated
+      - status_kept
+      - review_kept
+      type: string
     LogCreateRequest:
       type: object
       properties:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from imports import views
+
+urlpatterns = [path("imports", views.ImportView.as_view())]

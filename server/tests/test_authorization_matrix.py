@@ -31,6 +31,7 @@ from tests.authorization import (
     children,
     families,
     files,
+    imports,
     reference_data,
     reviews,
     words,
@@ -54,7 +55,17 @@ PUBLIC_OPERATIONS = {
 }
 MATRIX = {
     operation: entry
-    for area in (accounts, families, children, books, files, reviews, words, reference_data)
+    for area in (
+        accounts,
+        families,
+        children,
+        books,
+        files,
+        reviews,
+        words,
+        reference_data,
+        imports,
+    )
     for operation, entry in area.ENTRIES.items()
 }
 

@@ -10,8 +10,20 @@ export function sortMembers(members: Table<'members'>): Member[] {
   );
 }
 
-export function canManageBook(member: Member, book: Book): boolean {
+/** A member acts for themselves, and a guardian also for the child profiles. */
+export function canActFor(member: Member, subject: Member): boolean {
+  return (
+    subject.is_active && (subject.id === member.id || (member.is_guardian && subject.is_child))
+  );
+}
+
+export function isOwnerOrAdder(member: Member, book: Book): boolean {
   return member.role === 'owner' || book.added_by_id === member.id;
+}
+
+/** Managing includes archiving, deleting and removing files, which no child profile is offered. */
+export function canManageBook(member: Member, book: Book): boolean {
+  return !member.is_child && isOwnerOrAdder(member, book);
 }
 
 export function updateMember(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Member, Schemas } from '../api/types';
 import { getItemKind, sortItemsLatestFirst, type BookItem } from './bookItems';
+import { canActFor } from './members';
 import { MAX_REVIEW_LENGTH, ratingSchema } from './reviewForms';
 import { TABLE_BY_SHARE_KIND } from './reviewMutations';
 import type { Tables } from './tables';
@@ -31,9 +32,9 @@ export const publicShareSchema: z.ZodType<PublicShare> = z.object({
   created_at: z.iso.datetime({ offset: true }),
 });
 
-/** Whether `member` may make an item of the member `authorId` public. */
-export function canPublish(member: Member, authorId: string): boolean {
-  return member.is_active && member.id === authorId;
+/** Whether `member` may make an item of `author` public. A child's needs a guardian. */
+export function canPublish(member: Member, author: Member): boolean {
+  return !member.is_child && canActFor(member, author);
 }
 
 /** Two version 4 UUIDs give 64 hex characters with 244 random bits. */

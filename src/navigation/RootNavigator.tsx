@@ -7,6 +7,9 @@ import {
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { CurrentProfileProvider } from '../features/children/CurrentProfileProvider';
+import { isRevokedChildSession } from '../features/children/isRevokedChildSession';
+import { ProfileManagerProvider } from '../features/children/ProfileManagerProvider';
 import { FamilySetupScreen } from '../screens/FamilySetupScreen';
 import { PairDeviceScreen } from '../screens/PairDeviceScreen';
 import { PasswordRecoveryScreen } from '../screens/PasswordRecoveryScreen';
@@ -25,8 +28,6 @@ import { screenOptions, Stack } from './stack';
 interface RootNavigatorProps {
   engineStore: EngineStore;
 }
-
-const expiredSessionState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
 function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -47,6 +48,8 @@ function SessionNavigator({ engineStore }: RootNavigatorProps): ReactElement {
 
   if (session.status !== 'signed_in') {
     const isExpired = session.status === 'signed_out' && session.expiredEmail !== null;
+    const name = isRevokedChildSession(session) ? 'PairDevice' : 'SignIn';
+    const expiredSessionState = { routes: [{ name: 'Welcome' }, { name }] };
     return (
       <NavigationContainer
         key="signed_out"
@@ -76,9 +79,11 @@ function SessionNavigator({ engineStore }: RootNavigatorProps): ReactElement {
 
   return (
     <SyncEngineContext key={engine.memberId} value={engine}>
-      <NavigationContainer theme={theme}>
-        <FamilyNavigator />
-      </NavigationContainer>
+      <CurrentProfileProvider>
+        <NavigationContainer theme={theme}>
+          <FamilyNavigator />
+        </NavigationContainer>
+      </CurrentProfileProvider>
     </SyncEngineContext>
   );
 }
@@ -86,7 +91,9 @@ function SessionNavigator({ engineStore }: RootNavigatorProps): ReactElement {
 export function RootNavigator({ engineStore }: RootNavigatorProps): ReactElement {
   return (
     <>
-      <SessionNavigator engineStore={engineStore} />
+      <ProfileManagerProvider>
+        <SessionNavigator engineStore={engineStore} />
+      </ProfileManagerProvider>
       <PublicShareOverlay />
     </>
   );

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { Book } from '../api/types';
 import { IconButton } from '../components/IconButton';
 import { ListScreen } from '../components/ListScreen';
-import { Touchable } from '../components/Touchable';
 import { useSheet } from '../components/useSheet';
 import { NarrationNotice } from '../features/audio/NarrationNotice';
 import { BookTile } from '../features/books/BookTile';
@@ -18,12 +17,13 @@ import { ShelfSkeleton } from '../features/books/ShelfSkeleton';
 import { useBookSyncStatuses } from '../features/books/useBookSyncStatuses';
 import { useShelf } from '../features/books/useShelf';
 import { useShelfGrid } from '../features/books/useShelfGrid';
-import { MemberAvatar } from '../features/family/MemberAvatar';
+import { ProfileButton } from '../features/children/ProfileButton';
+import { ProfileSwitcher } from '../features/children/ProfileSwitcher';
 import { LogSessionSheet } from '../features/reading/LogSessionSheet';
 import { SyncBanner } from '../features/sync/SyncBanner';
+import { TimerPanel } from '../features/timer/TimerPanel';
 import type { TabScreenProps } from '../navigation/routes';
 import { useCurrentMember, useFamily, useSnapshot, useSyncEngine } from '../sync/hooks';
-import { sizes } from '../theme/tokens';
 
 export function BookshelfScreen({ navigation }: TabScreenProps<'Bookshelf'>): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +35,7 @@ export function BookshelfScreen({ navigation }: TabScreenProps<'Bookshelf'>): Re
   const { columnCount, columnGap, coverWidth } = useShelfGrid();
   const getSyncStatus = useBookSyncStatuses();
   const filterSheet = useSheet();
+  const profileSwitcher = useSheet();
   const logSheet = useSheet<Book>();
   const { currentBook, states } = shelf;
   const hasBooks = isShelfLoaded && tables.books.size > 0;
@@ -47,14 +48,7 @@ export function BookshelfScreen({ navigation }: TabScreenProps<'Bookshelf'>): Re
 
   const actions = (
     <>
-      {member && (
-        <Touchable
-          aria-label={t('books.shelf.openProfile')}
-          onPress={() => navigation.navigate('Profile')}
-        >
-          <MemberAvatar memberId={member.id} size={sizes.touchTarget} />
-        </Touchable>
-      )}
+      {member && <ProfileButton switcher={profileSwitcher} />}
       {hasBooks && (
         <IconButton
           variant="accent"
@@ -99,6 +93,7 @@ export function BookshelfScreen({ navigation }: TabScreenProps<'Bookshelf'>): Re
       >
         <SyncBanner />
         <NarrationNotice />
+        <TimerPanel />
         {!isShelfLoaded && (
           <FirstSyncState>
             <ShelfSkeleton />
@@ -116,6 +111,7 @@ export function BookshelfScreen({ navigation }: TabScreenProps<'Bookshelf'>): Re
           />
         )}
       </ListScreen>
+      <ProfileSwitcher switcher={profileSwitcher} />
       {filterSheet.value && <ShelfFilterSheet {...filterSheet.sheetProps} shelf={shelf} />}
       {logSheet.value && <LogSessionSheet {...logSheet.sheetProps} book={logSheet.value} />}
     </>

@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { ListGroup } from '../components/ListGroup';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
+import { useSheet } from '../components/useSheet';
 import { DataGroups } from '../features/account/DataGroups';
+import { ChildrenGroup } from '../features/children/ChildrenGroup';
+import { ProfileButton } from '../features/children/ProfileButton';
+import { useDeviceProfiles } from '../features/children/profileHooks';
+import { ProfileSwitcher } from '../features/children/ProfileSwitcher';
 import { InviteCard } from '../features/family/InviteCard';
 import { MemberList } from '../features/family/MemberList';
 import { DownloadsRow } from '../features/files/DownloadsRow';
@@ -15,7 +20,7 @@ import { SettingsGroup } from '../features/profile/SettingsGroup';
 import { PublicItemsRow } from '../features/reviews/PublicItemsRow';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import { useSession } from '../state/appServices';
-import { useCurrentMember, useFamily, useSyncEngine } from '../sync/hooks';
+import { useCurrentMember, useFamily, useIsChildCurrent, useSyncEngine } from '../sync/hooks';
 import { createStyles } from '../theme/createStyles';
 import { radii } from '../theme/tokens';
 
@@ -26,18 +31,30 @@ export function ProfileScreen(): ReactElement | null {
   const session = useSession();
   const family = useFamily();
   const member = useCurrentMember();
+  const isChildCurrent = useIsChildCurrent();
+  const canSwitch = useDeviceProfiles().length > 1;
+  const switcher = useSheet();
 
   if (session.status !== 'signed_in') {
     return null;
   }
   return (
-    <Screen title={t('profile.title')} subtitle={family?.name} onRefresh={() => engine.syncNow()}>
+    <Screen
+      title={t('profile.title')}
+      subtitle={family?.name}
+      actions={canSwitch && <ProfileButton switcher={switcher} />}
+      onRefresh={() => engine.syncNow()}
+    >
       <SyncBanner />
       <View style={styles.sections}>
         {member ? (
           <>
-            <AccountCard member={member} email={session.account.email} />
-            <MemberList currentMember={member} />
+            <AccountCard
+              member={member}
+              subtitle={isChildCurrent ? t('children.profileLabel') : session.account.email}
+            />
+            {!isChildCurrent && <MemberList currentMember={member} />}
+            {member.is_guardian && <ChildrenGroup />}
             <InviteCard />
           </>
         ) : (
@@ -48,12 +65,13 @@ export function ProfileScreen(): ReactElement | null {
         )}
         <ListGroup caption={t('profile.libraryCaption')}>
           <DownloadsRow />
-          <PublicItemsRow />
+          {!isChildCurrent && <PublicItemsRow />}
         </ListGroup>
         <SettingsGroup />
-        <DataGroups />
+        {!isChildCurrent && <DataGroups />}
         <AccountGroup serverUrl={session.serverUrl} />
       </View>
+      <ProfileSwitcher switcher={switcher} />
     </Screen>
   );
 }

@@ -45,6 +45,12 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
             label={t('auth.signIn.action')}
             onPress={() => navigation.navigate('SignIn')}
           />
+          <Button
+            variant="link"
+            size="small"
+            label={t('children.pairDevice.action')}
+            onPress={() => navigation.navigate('PairDevice')}
+          />
         </View>
       </View>
     </ScrollView>

@@ -3,7 +3,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Family, Member } from '../api/types';
 import { sortMembers } from '../domain/members';
-import { useDevice } from '../state/appServices';
+import { useDevice, useSession } from '../state/appServices';
 import type { WriteContext } from './actions/writeContext';
 import type { Snapshot } from './ConfirmedData';
 import { indexUnsyncedWrites, type QueuedWrite } from './queuedWrite';
@@ -11,6 +11,9 @@ import type { SyncEngine, SyncStatus } from './SyncEngine';
 import { getEntityKey, type EntityType } from './writes/types';
 
 export const SyncEngineContext = createContext<SyncEngine | null>(null);
+
+/** The child profile that a guardian has switched to, or null. */
+export const CurrentChildIdContext = createContext<string | null>(null);
 
 export function useSyncEngine(): SyncEngine {
   const engine = useContext(SyncEngineContext);
@@ -20,6 +23,22 @@ export function useSyncEngine(): SyncEngine {
 
 function useQueuedWrites(): readonly QueuedWrite[] {
   return useStore(useSyncEngine().queue.store, (state) => state.writes);
+}
+
+function getWriteMemberId({ write }: QueuedWrite): string | undefined {
+  if ('body' in write && 'member_id' in write.body) return write.body.member_id;
+  return 'memberId' in write ? write.memberId : undefined;
+}
+
+/** A child on a guardian's device sees only its own writes, and so cannot discard the others. */
+function useVisibleWrites(): readonly QueuedWrite[] {
+  const writes = useQueuedWrites();
+  const childId = useContext(CurrentChildIdContext);
+  return useMemo(
+    () =>
+      childId === null ? writes : writes.filter((queued) => getWriteMemberId(queued) === childId),
+    [writes, childId],
+  );
 }
 
 /** The family's rows with the queued writes applied. Memoize derived data on single tables. */
@@ -43,7 +62,15 @@ export function useFamily(): Family | undefined {
 
 /** The id of the member whose reading the screens show and record. */
 export function useCurrentMemberId(): string {
-  return useSyncEngine().memberId;
+  const engine = useSyncEngine();
+  return useContext(CurrentChildIdContext) ?? engine.memberId;
+}
+
+/** True while a guardian has switched to a child profile, and on a child's own device. */
+export function useIsChildCurrent(): boolean {
+  const childId = useContext(CurrentChildIdContext);
+  const session = useSession();
+  return childId !== null || (session.status === 'signed_in' && session.account.is_child_device);
 }
 
 /** Undefined until the shelf is loaded. */
@@ -63,7 +90,7 @@ export function useSyncStatus(): SyncStatus {
 
 /** The pending and failed writes, oldest first. */
 export function useUnsyncedWrites(): QueuedWrite[] {
-  const writes = useQueuedWrites();
+  const writes = useVisibleWrites();
   return useMemo(() => writes.filter((queued) => queued.status !== 'sent'), [writes]);
 }
 
@@ -72,7 +99,7 @@ export function useUnsyncedWriteLookup(): (
   type: EntityType,
   id: string,
 ) => QueuedWrite | undefined {
-  const writes = useQueuedWrites();
+  const writes = useVisibleWrites();
   return useMemo(() => {
     const index = indexUnsyncedWrites(writes);
     return (type, id) => index.get(getEntityKey(type, id));

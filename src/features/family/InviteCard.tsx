@@ -13,11 +13,11 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useDevice } from '../../state/appServices';
 import { showToast } from '../../state/toastStore';
 import { renewInviteCode } from '../../sync/actions/familyActions';
-import { useFamily, useSyncEngine } from '../../sync/hooks';
+import { useFamily, useIsChildCurrent, useSyncEngine } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { ConfirmActionSheet } from '../sync/ConfirmActionSheet';
 
-/** Renders nothing for anyone but the owner, who alone receives the code. */
+/** Renders only in the profile of the owner, who alone receives the code. */
 export function InviteCard(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,9 +25,10 @@ export function InviteCard(): ReactElement | null {
   const { clipboard, clock } = useDevice();
   const engine = useSyncEngine();
   const family = useFamily();
+  const isChildCurrent = useIsChildCurrent();
   const renewSheet = useSheet();
 
-  if (!family?.invite_code || !family.invite_expires_at) {
+  if (isChildCurrent || !family?.invite_code || !family.invite_expires_at) {
     return null;
   }
   const code = family.invite_code;

@@ -21,7 +21,9 @@ export function LeaveFamilyRow({ family }: { family: Family }): ReactElement {
   const { t } = useTranslation();
   const { sessionManager } = useAppServices();
   const memberId = useCurrentMemberId();
-  const otherMembers = useActiveMembers().filter((member) => member.id !== memberId);
+  const otherMembers = useActiveMembers().filter(
+    (member) => member.id !== memberId && !member.is_child,
+  );
   const unsyncedCount = useUnsyncedWrites().length;
   const leaveSheet = useSheet();
   const newOwnerSheet = useSheet();

@@ -7,15 +7,27 @@ import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { useSheet } from '../../components/useSheet';
 import { useActiveMembers } from '../../sync/hooks';
+import { GuardianSheet } from './GuardianSheet';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberSheet } from './MemberSheet';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 
+function RolePill({ member }: { member: Member }): ReactElement | null {
+  const { t } = useTranslation();
+  if (member.role === 'owner') return <Pill label={t('family.members.owner')} color="accentText" />;
+  if (member.is_guardian) return <Pill label={t('family.members.guardian')} color="accentText" />;
+  return member.is_child ? <Pill label={t('family.members.child')} color="textSecondary" /> : null;
+}
+
+/** A guardian finds the child profiles in `ChildrenGroup` instead. */
 export function MemberList({ currentMember }: { currentMember: Member }): ReactElement {
   const { t } = useTranslation();
-  const members = useActiveMembers();
+  const members = useActiveMembers().filter(
+    (member) => !(member.is_child && currentMember.is_guardian),
+  );
   const memberSheet = useSheet<Member>();
+  const guardianSheet = useSheet<Member>();
   const transferSheet = useSheet<Member>();
   const removeSheet = useSheet<Member>();
   const selectedMember = memberSheet.value;
@@ -32,11 +44,7 @@ export function MemberList({ currentMember }: { currentMember: Member }): ReactE
                 ? t('family.members.self', { name: member.display_name })
                 : member.display_name
             }
-            trailing={
-              member.role === 'owner' && (
-                <Pill label={t('family.members.owner')} color="accentText" />
-              )
-            }
+            trailing={<RolePill member={member} />}
             onPress={() => memberSheet.open(member)}
           />
         ))}
@@ -46,9 +54,13 @@ export function MemberList({ currentMember }: { currentMember: Member }): ReactE
           {...memberSheet.sheetProps}
           member={selectedMember}
           canManage={currentMember.role === 'owner' && selectedMember.id !== currentMember.id}
+          onChangeGuardian={() => memberSheet.closeThen(() => guardianSheet.open(selectedMember))}
           onTransfer={() => memberSheet.closeThen(() => transferSheet.open(selectedMember))}
           onRemove={() => memberSheet.closeThen(() => removeSheet.open(selectedMember))}
         />
+      )}
+      {guardianSheet.value && (
+        <GuardianSheet {...guardianSheet.sheetProps} member={guardianSheet.value} />
       )}
       {transferSheet.value && (
         <TransferOwnershipSheet {...transferSheet.sheetProps} member={transferSheet.value} />

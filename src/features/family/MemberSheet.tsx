@@ -1,4 +1,5 @@
 import Crown from 'lucide-react-native/icons/crown';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { InterestTags } from '../profile/InterestTags';
 interface MemberSheetProps extends SheetControlProps {
   member: Member;
   canManage: boolean;
+  onChangeGuardian: () => void;
   onTransfer: () => void;
   onRemove: () => void;
 }
@@ -21,6 +23,7 @@ interface MemberSheetProps extends SheetControlProps {
 export function MemberSheet({
   member,
   canManage,
+  onChangeGuardian,
   onTransfer,
   onRemove,
   ...sheetProps
@@ -41,6 +44,11 @@ export function MemberSheet({
       )}
       {canManage && (
         <ListGroup>
+          <ListRow
+            icon={ShieldCheck}
+            title={t(`family.guardian.${member.is_guardian ? 'dismiss' : 'appoint'}.action`)}
+            onPress={onChangeGuardian}
+          />
           <ListRow icon={Crown} title={t('family.transfer.action')} onPress={onTransfer} />
           <ListRow
             icon={UserRoundMinus}

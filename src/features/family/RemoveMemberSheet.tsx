@@ -20,7 +20,7 @@ export function RemoveMemberSheet({
       {...sheetProps}
       isDestructive
       title={t('family.remove.title', { name })}
-      message={t('family.remove.message')}
+      message={member.is_child ? t('children.remove.message') : t('family.remove.message')}
       confirmLabel={t('family.remove.confirm')}
       successMessage={t('family.remove.done', { name })}
       action={() => removeMember(engine, member.id)}

@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
-import { useUnsyncedWriteLookup } from '../../sync/hooks';
+import { useCurrentMemberId, useUnsyncedWriteLookup } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { AvatarButton } from '../files/AvatarButton';
 import { FailedUploadAlert } from '../files/FailedUploadAlert';
@@ -22,16 +22,17 @@ import { InterestTags } from './InterestTags';
 
 interface AccountCardProps {
   member: Member;
-  email: string;
+  subtitle: string;
 }
 
-export function AccountCard({ member, email }: AccountCardProps): ReactElement {
+export function AccountCard({ member, subtitle }: AccountCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const findUnsyncedWrite = useUnsyncedWriteLookup();
   const nameSheet = useSheet<Member>();
   const interestsSheet = useSheet<Member>();
   const unsyncedWrite = findUnsyncedWrite('members', member.id);
+  const isOwn = member.id === useCurrentMemberId();
   const hasInterests = member.interests.length > 0;
 
   return (
@@ -41,7 +42,7 @@ export function AccountCard({ member, email }: AccountCardProps): ReactElement {
         <View style={styles.identity}>
           <Text variant="barTitle">{member.display_name}</Text>
           <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {email}
+            {subtitle}
           </Text>
           <View style={styles.row}>
             <WriteStatusPill write={unsyncedWrite} />
@@ -73,7 +74,9 @@ export function AccountCard({ member, email }: AccountCardProps): ReactElement {
           <InterestTags interests={member.interests} />
         ) : (
           <Text variant="small" color="textSecondary">
-            {t('profile.interests.empty')}
+            {isOwn
+              ? t('profile.interests.empty')
+              : t('children.interestsEmpty', { name: member.display_name })}
           </Text>
         )}
       </View>

@@ -7,7 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useSheet } from '../../components/useSheet';
-import { useActiveMembers, useFamily, useUnsyncedWrites } from '../../sync/hooks';
+import {
+  useActiveMembers,
+  useCurrentMemberId,
+  useFamily,
+  useIsChildCurrent,
+  useSyncEngine,
+  useUnsyncedWrites,
+} from '../../sync/hooks';
 import { SignOutSheet } from '../auth/SignOutSheet';
 import { DeleteFamilyRow } from '../family/DeleteFamilyRow';
 import { LeaveFamilyRow } from '../family/LeaveFamilyRow';
@@ -16,7 +23,10 @@ export function AccountGroup({ serverUrl }: { serverUrl: string }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const family = useFamily();
-  const isSoleMember = useActiveMembers().length === 1;
+  const engine = useSyncEngine();
+  const isSignedInMember = useCurrentMemberId() === engine.memberId;
+  const isChildCurrent = useIsChildCurrent();
+  const isSoleAdult = useActiveMembers().filter((member) => !member.is_child).length === 1;
   const unsyncedCount = useUnsyncedWrites().length;
   const signOutSheet = useSheet();
 
@@ -32,14 +42,17 @@ export function AccountGroup({ serverUrl }: { serverUrl: string }): ReactElement
           value={unsyncedCount > 0 ? String(unsyncedCount) : undefined}
           onPress={() => navigation.navigate('UnsyncedChanges')}
         />
-        <ListRow
-          icon={LogOut}
-          title={t('auth.signOut.action')}
-          hasChevron={false}
-          onPress={() => signOutSheet.open(true)}
-        />
+        {isSignedInMember && (
+          <ListRow
+            icon={LogOut}
+            title={t('auth.signOut.action')}
+            hasChevron={false}
+            onPress={() => signOutSheet.open(true)}
+          />
+        )}
         {family &&
-          (isSoleMember ? <DeleteFamilyRow family={family} /> : <LeaveFamilyRow family={family} />)}
+          !isChildCurrent &&
+          (isSoleAdult ? <DeleteFamilyRow family={family} /> : <LeaveFamilyRow family={family} />)}
       </ListGroup>
       {signOutSheet.value && (
         <SignOutSheet {...signOutSheet.sheetProps} unsyncedCount={unsyncedCount} />

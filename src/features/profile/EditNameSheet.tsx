@@ -13,6 +13,7 @@ import { displayNameSchema } from '../../domain/validation';
 import { editProfile } from '../../sync/actions/memberActions';
 import { useWriteContext } from '../../sync/hooks';
 import { getDisplayNameProps } from '../auth/authFields';
+import { getChildNameProps } from '../children/childNameField';
 import { useFormSubmission } from '../sync/useFormSubmission';
 
 const formSchema = z.object({ display_name: displayNameSchema });
@@ -40,7 +41,7 @@ export function EditNameSheet({
       footer={<Button label={t('common.save')} isBusy={isPending} onPress={submitForm} />}
     >
       <FormTextField
-        {...getDisplayNameProps(t)}
+        {...(member.id === writeContext.memberId ? getDisplayNameProps(t) : getChildNameProps(t))}
         control={form.control}
         name="display_name"
         returnKeyType="done"

@@ -17,14 +17,16 @@ import { createStyles } from '../../theme/createStyles';
 import type { ReaderTheme } from '../../theme/readerThemes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { sizes, spacing } from '../../theme/tokens';
+import { ReadingWithButton } from '../children/ReadingWithButton';
 import { BarButton } from './BarButton';
 import type { ReaderLayout } from './readerLayout';
 import { useProgressText } from './useProgressText';
 
-export type BarAction = 'close' | 'contents' | 'search' | 'settings';
+export type BarAction = 'close' | 'contents' | 'search' | 'settings' | 'readingWith';
 
 interface FloatingBarProps extends Pick<ViewProps, 'onLayout'> {
   host: ReaderHost;
+  bookId: string;
   location: ReaderLocation;
   /** The chapter's label, or the book's title where there is none. */
   title: string;
@@ -37,6 +39,7 @@ interface FloatingBarProps extends Pick<ViewProps, 'onLayout'> {
 
 export function FloatingBar({
   host,
+  bookId,
   location,
   title,
   settings,
@@ -103,7 +106,7 @@ export function FloatingBar({
     </View>
   );
 
-  function renderButton(action: BarAction, icon: LucideIcon): ReactElement {
+  function renderButton(action: Exclude<BarAction, 'readingWith'>, icon: LucideIcon): ReactElement {
     const label = t(`reader.bar.${action}`);
     return (
       <BarButton icon={icon} label={label} color={theme.text} onPress={() => onAction(action)} />
@@ -132,6 +135,11 @@ export function FloatingBar({
           onSlidingComplete={handleSlidingComplete}
           style={styles.slider}
         />
+        <ReadingWithButton
+          bookId={bookId}
+          color={theme.text}
+          onPress={() => onAction('readingWith')}
+        />
       </View>
       <View style={styles.buttons}>
         {renderButton('close', ChevronLeft)}
@@ -156,8 +164,13 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderWidth: sizes.border,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  sliderRow: { marginBottom: -spacing.sm, paddingHorizontal: spacing.md },
-  slider: { height: sizes.touchTarget },
+  sliderRow: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  slider: { flex: 1, height: sizes.touchTarget },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   inlineSummary: { flex: 1 },
   stackedSummary: { marginBottom: -spacing.sm, paddingHorizontal: spacing.md, paddingTop: 10 },

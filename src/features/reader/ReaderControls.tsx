@@ -5,6 +5,7 @@ import { useSheet } from '../../components/useSheet';
 import type { ReaderHost } from '../../epub/ReaderHost';
 import type { ReaderLocation } from '../../epub/readerProtocol';
 import type { EpubBook } from '../../epub/types';
+import { ReadingWithSheet } from '../children/ReadingWithSheet';
 import { ContentsSheet } from './ContentsSheet';
 import { FloatingBar, type BarAction } from './FloatingBar';
 import { ProgressCaption } from './PageCaptions';
@@ -20,6 +21,7 @@ import { useHostEvent } from './useHostEvent';
 interface ReaderControlsProps {
   host: ReaderHost;
   epub: EpubBook;
+  bookId: string;
   bookTitle: string;
   location: ReaderLocation;
   appearance: ReaderAppearance;
@@ -30,6 +32,7 @@ interface ReaderControlsProps {
 export function ReaderControls({
   host,
   epub,
+  bookId,
   bookTitle,
   location,
   appearance,
@@ -42,6 +45,7 @@ export function ReaderControls({
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const contentsSheet = useSheet();
   const searchSheet = useSheet();
+  const readingWithSheet = useSheet();
   const search = useBookSearch(host);
 
   useBackHandler(isPanelOpen, () => setIsPanelOpen(false));
@@ -55,6 +59,7 @@ export function ReaderControls({
     close: () => navigation.goBack(),
     contents: () => contentsSheet.open(true),
     search: () => searchSheet.open(true),
+    readingWith: () => readingWithSheet.open(true),
     settings: () => setIsPanelOpen(true),
   };
 
@@ -63,6 +68,7 @@ export function ReaderControls({
       {isBarVisible ? (
         <FloatingBar
           host={host}
+          bookId={bookId}
           location={location}
           title={location.tocLabel ?? bookTitle}
           settings={settings}
@@ -99,6 +105,9 @@ export function ReaderControls({
             contentsSheet.sheetProps.onClose();
           }}
         />
+      )}
+      {readingWithSheet.value && (
+        <ReadingWithSheet {...readingWithSheet.sheetProps} bookId={bookId} />
       )}
       {searchSheet.value && (
         <SearchSheet

@@ -96,6 +96,7 @@ export function ReaderView({
           <ReaderControls
             host={host}
             epub={epub}
+            bookId={book.id}
             bookTitle={book.title}
             location={location}
             appearance={appearance}

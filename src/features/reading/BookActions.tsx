@@ -10,6 +10,7 @@ import { findEpub } from '../../domain/bookFiles';
 import { useSnapshot } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { ListenButton } from '../audio/ListenButton';
+import { TimerPanel } from '../timer/TimerPanel';
 import { LogSessionSheet } from './LogSessionSheet';
 import { ProgressCard } from './ProgressCard';
 import { ReadButton } from './ReadButton';
@@ -49,6 +50,7 @@ export function BookActions({ book, state }: { book: Book; state: ReadingState }
           {buttons}
         </ProgressCard>
       )}
+      <TimerPanel startableBookId={book.has_paper_copy ? book.id : undefined} />
       {logSheet.value && <LogSessionSheet {...logSheet.sheetProps} book={book} />}
     </>
   );

@@ -7,6 +7,7 @@ import { useSheet, type SheetController } from '../../components/useSheet';
 import { useFormatters } from '../../i18n/useFormatters';
 import { removeLog } from '../../sync/actions/readingActions';
 import { useWriteContext } from '../../sync/hooks';
+import { LinkedLogsNotice } from '../children/LinkedLogsNotice';
 import { ConfirmActionSheet } from '../sync/ConfirmActionSheet';
 import { LogSessionSheet } from './LogSessionSheet';
 import { useLogEntries } from './useLogEntries';
@@ -39,7 +40,9 @@ function DeleteLogSheet({
       confirmLabel={t('common.delete')}
       successMessage={t('reading.deleteLog.done')}
       action={removeLogs}
-    />
+    >
+      <LinkedLogsNotice logs={entry?.logs ?? []} action="delete" />
+    </ConfirmActionSheet>
   );
 }
 

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { LogEntry } from '../../domain/logEntries';
+import { listCompanions } from '../../domain/logGroups';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCurrentMemberId, useSnapshot, useUnsyncedWriteLookup } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
@@ -28,16 +29,23 @@ interface LogRowProps {
 export function LogRow({ entry, today, isFirst, isLast, onEdit }: LogRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMinutes, formatRelativeDate } = useFormatters();
+  const { formatList, formatMinutes, formatRelativeDate } = useFormatters();
   const findUnsyncedWrite = useUnsyncedWriteLookup();
   const [log] = entry.logs;
-  const member = useSnapshot().tables.members.get(log.member_id);
+  const { tables } = useSnapshot();
+  const companionNames = listCompanions(tables, entry.logs).map(
+    (companion) => companion.display_name,
+  );
+  const member = tables.members.get(log.member_id);
   const isOwn = log.member_id === useCurrentMemberId();
   const isManual = log.source === 'manual';
   const writes = entry.logs.map(({ id }) => findUnsyncedWrite('reading_logs', id));
   const failedWrite = writes.find((queued) => queued?.status === 'failed');
 
   const attribution = [isOwn ? t('common.you') : member?.display_name];
+  if (companionNames.length > 0) {
+    attribution.push(t('children.together.withNames', { names: formatList(companionNames) }));
+  }
   if (log.source !== 'manual') attribution.push(t(`reading.logs.sources.${log.source}`));
   const details = [formatRelativeDate(log.date, today)];
   if (log.progress_pct !== null) {

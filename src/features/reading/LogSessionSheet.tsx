@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -17,6 +17,8 @@ import { showToast } from '../../state/toastStore';
 import { useToday } from '../../state/useToday';
 import { addLog, editLog, type LogFields } from '../../sync/actions/readingActions';
 import { useWriteContext } from '../../sync/hooks';
+import { LinkedLogsNotice } from '../children/LinkedLogsNotice';
+import { ReadWithField } from '../children/ReadWithField';
 import { FinishCelebration } from './FinishCelebration';
 import { LogFormFields } from './LogFormFields';
 
@@ -24,12 +26,18 @@ interface LogSessionSheetProps extends SheetControlProps {
   book: Book;
   /** The log to edit. Without one, the sheet adds a log. */
   log?: ReadingLog;
+  /** Fills in a new log. */
+  timedSession?: { date: string; minutes: number };
+  /** Called once the log is persisted. */
+  onSaved?: () => Promise<void>;
   onDelete?: () => void;
 }
 
 export function LogSessionSheet({
   book,
   log,
+  timedSession,
+  onSaved,
   onDelete,
   ...sheetProps
 }: LogSessionSheetProps): ReactElement {
@@ -39,8 +47,12 @@ export function LogSessionSheet({
   const today = useToday();
   const form = useForm({
     resolver: zodResolver(createLogFormSchema(book.page_count, today)),
-    defaultValues: createLogFormInput(book, today, log),
+    defaultValues: {
+      ...createLogFormInput(book, today, log),
+      ...(timedSession && { date: timedSession.date, minutes: String(timedSession.minutes) }),
+    },
   });
+  const [companionIds, setCompanionIds] = useState<string[]>([]);
   const { isDirty, isSubmitting } = form.formState;
 
   function isBookFinished(): boolean {
@@ -51,7 +63,8 @@ export function LogSessionSheet({
   const saving = useMutation({
     mutationFn: async (fields: LogFields) => {
       const wasFinished = isBookFinished();
-      await (log ? editLog(context, log, fields) : addLog(context, book.id, fields));
+      await (log ? editLog(context, log, fields) : addLog(context, book.id, fields, companionIds));
+      await onSaved?.();
       return { didFinishBook: !wasFinished && isBookFinished() };
     },
     onSuccess: ({ didFinishBook }, { seconds }) => {
@@ -92,10 +105,15 @@ export function LogSessionSheet({
       {...sheetProps}
       title={log ? t('reading.session.editTitle') : t('reading.session.title')}
       subtitle={book.title}
-      hasUnsavedChanges={isDirty && !saving.isSuccess}
+      hasUnsavedChanges={(isDirty || companionIds.length > 0) && !saving.isSuccess}
       footer={footer}
     >
       <LogFormFields form={form} book={book} today={today} />
+      {log ? (
+        <LinkedLogsNotice logs={[log]} action="edit" />
+      ) : (
+        <ReadWithField childIds={companionIds} onChange={setCompanionIds} />
+      )}
       {onDelete && (
         <Button
           variant="raised"

@@ -15,7 +15,7 @@ import { FailedWriteActions } from '../sync/FailedWriteActions';
 import { ItemContent } from './ItemContent';
 import { ItemMarkers } from './ItemMarkers';
 import { OpenInBookButton } from './OpenInBookButton';
-import { useShareState } from './shareHooks';
+import { useCanPublish, useShareState } from './shareHooks';
 import { ShareLinkActions } from './ShareLinkActions';
 import { useItemWrite } from './useItemWrite';
 
@@ -32,6 +32,8 @@ export function ItemCard({ item, today, onOpenMenu }: ItemCardProps): ReactEleme
   const { formatRelativeDate } = useFormatters();
   const author = useSnapshot().tables.members.get(item.member_id);
   const isOwn = item.member_id === useCurrentMemberId();
+  const canPublish = useCanPublish(item.member_id);
+  const hasOptions = isOwn || canPublish;
   const share = useShareState(item);
   const write = useItemWrite(item, share);
   const kind = getItemKind(item);
@@ -50,7 +52,7 @@ export function ItemCard({ item, today, onOpenMenu }: ItemCardProps): ReactEleme
             write={write}
           />
         </View>
-        {isOwn && (
+        {hasOptions && (
           <View style={styles.menuButton}>
             <IconButton
               variant="plain"
@@ -63,7 +65,7 @@ export function ItemCard({ item, today, onOpenMenu }: ItemCardProps): ReactEleme
       </View>
       <ItemContent item={item} />
       {!isReview(item) && <OpenInBookButton excerpt={item} />}
-      {isOwn && <ShareLinkActions share={share} />}
+      {hasOptions && <ShareLinkActions share={share} />}
       <FailedWriteActions write={write} />
     </Card>
   );

@@ -13,17 +13,18 @@ import { useSheet, type SheetController } from '../../components/useSheet';
 import { getItemKind, isReview, type BookItem } from '../../domain/bookItems';
 import { showToast } from '../../state/toastStore';
 import { publishItem } from '../../sync/actions/shareActions';
-import { useWriteContext } from '../../sync/hooks';
+import { useSnapshot, useWriteContext } from '../../sync/hooks';
 import { DeleteItemSheet } from './DeleteItemSheet';
 import { useCanPublish } from './shareHooks';
 import { UnshareSheet } from './UnshareSheet';
 
-/** The author's options for a review or an excerpt, and the confirmations that they lead to. */
+/** The options for a review or an excerpt. For a child's item, a guardian gets only its sharing. */
 export function ItemMenu({ menu }: { menu: SheetController<BookItem> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const context = useWriteContext();
-  const canPublish = useCanPublish(context.memberId);
+  const canPublish = useCanPublish(menu.value?.member_id ?? context.memberId);
+  const { members } = useSnapshot().tables;
   const unshareSheet = useSheet<BookItem>();
   const deleteSheet = useSheet<BookItem>();
 
@@ -40,14 +41,19 @@ export function ItemMenu({ menu }: { menu: SheetController<BookItem> }): ReactEl
 
   function renderOptions(item: BookItem): ReactElement {
     const kind = getItemKind(item);
+    const isOwn = item.member_id === context.memberId;
+    const name = members.get(item.member_id)?.display_name ?? '';
+    const title = isOwn ? t(`reviews.${kind}.own`) : t(`children.items.${kind}`, { name });
     return (
-      <Sheet {...menu.sheetProps} title={t(`reviews.${kind}.own`)}>
+      <Sheet {...menu.sheetProps} title={title}>
         <ListGroup>
-          <ListRow
-            icon={Pencil}
-            title={t(`reviews.${kind}.edit`)}
-            onPress={() => menu.closeThen(() => openEditor(item))}
-          />
+          {isOwn && (
+            <ListRow
+              icon={Pencil}
+              title={t(`reviews.${kind}.edit`)}
+              onPress={() => menu.closeThen(() => openEditor(item))}
+            />
+          )}
           {item.share_id === null && canPublish && (
             <ListRow
               icon={Globe}
@@ -66,12 +72,14 @@ export function ItemMenu({ menu }: { menu: SheetController<BookItem> }): ReactEl
               onPress={() => menu.closeThen(() => unshareSheet.open(item))}
             />
           )}
-          <ListRow
-            isDestructive
-            icon={Trash}
-            title={t(`reviews.${kind}.delete`)}
-            onPress={() => menu.closeThen(() => deleteSheet.open(item))}
-          />
+          {isOwn && (
+            <ListRow
+              isDestructive
+              icon={Trash}
+              title={t(`reviews.${kind}.delete`)}
+              onPress={() => menu.closeThen(() => deleteSheet.open(item))}
+            />
+          )}
         </ListGroup>
       </Sheet>
     );

@@ -28,5 +28,6 @@ export function usePublicItems(): BookItem[] {
 
 export function useCanPublish(authorId: string): boolean {
   const member = useCurrentMember();
-  return member !== undefined && canPublish(member, authorId);
+  const author = useSnapshot().tables.members.get(authorId);
+  return member !== undefined && author !== undefined && canPublish(member, author);
 }

@@ -39,9 +39,26 @@ export const family = {
   members: {
     caption: 'Members',
     owner: 'Owner',
+    guardian: 'Guardian',
+    child: 'Child',
     self: '{{name}} (you)',
     joined: 'Joined {{date}}',
     noInterests: 'No interests added yet.',
+  },
+  guardian: {
+    appoint: {
+      action: 'Make guardian',
+      title: 'Make {{name}} a guardian?',
+      message:
+        'They can add and remove child profiles, switch to them, log reading for them and pair their devices.',
+      done: '{{name}} is now a guardian',
+    },
+    dismiss: {
+      action: 'Remove as guardian',
+      title: 'Remove {{name}} as a guardian?',
+      message: 'They stay in the family, but can no longer manage or act for child profiles.',
+      done: '{{name}} is no longer a guardian',
+    },
   },
   remove: {
     action: 'Remove from family',
@@ -74,6 +91,7 @@ export const family = {
     action: 'Delete family',
     title: 'Delete {{family}}?',
     message: 'Every book and reading log is deleted for good. Your account stays.',
+    childrenWarning: 'These child profiles are deleted too: {{names}}.',
     confirm: 'Delete for good',
   },
 } as const;

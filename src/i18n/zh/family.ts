@@ -40,9 +40,25 @@ export const family: ChineseTranslation<typeof english> = {
   members: {
     caption: '家庭成员',
     owner: '管理员',
+    guardian: '监护人',
+    child: '孩子',
     self: '{{name}}（我）',
     joined: '{{date}}加入',
     noInterests: '还没有添加阅读兴趣。',
+  },
+  guardian: {
+    appoint: {
+      action: '设为监护人',
+      title: '要将{{name}}设为监护人吗？',
+      message: '对方将可以添加、移除和切换儿童档案，为孩子记录阅读并配对设备。',
+      done: '{{name}}已成为监护人',
+    },
+    dismiss: {
+      action: '取消监护人身份',
+      title: '要取消{{name}}的监护人身份吗？',
+      message: '对方仍是家庭成员，但不能再管理或使用儿童档案。',
+      done: '{{name}}已不再是监护人',
+    },
   },
   remove: {
     action: '移出家庭',
@@ -73,6 +89,7 @@ export const family: ChineseTranslation<typeof english> = {
     action: '删除家庭',
     title: '要删除“{{family}}”吗？',
     message: '所有图书和阅读记录都将被永久删除，你的账号会保留。',
+    childrenWarning: '这些儿童档案也会被删除：{{names}}。',
     confirm: '永久删除',
   },
 };

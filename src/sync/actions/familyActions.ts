@@ -33,7 +33,10 @@ async function exitFamily(
   await sessionManager.setAccount({ ...account, member_id: null });
 }
 
-async function sendAndSync(engine: SyncEngine, operation: Operation<unknown>): Promise<void> {
+export async function sendAndSync(
+  engine: SyncEngine,
+  operation: Operation<unknown>,
+): Promise<void> {
   await engine.api.sendCommand(operation);
   await engine.syncNow();
 }

@@ -1,5 +1,6 @@
 import type { ReadingLog, ReadingState, ReadingStatus } from '../../api/types';
 import { getLocalDate } from '../../domain/localDate';
+import { listLinkedLogs } from '../../domain/logGroups';
 import { getReadingState } from '../../domain/readingState';
 import { getRowsForBook } from '../../domain/tables';
 import {
@@ -65,11 +66,10 @@ export async function startReread(
   await enqueueStatusChange(context, bookId, status, state.read_index + 1);
 }
 
-/** Returns the new log's id. */
-export async function addLog(
+async function enqueueLog(
   context: WriteContext,
   bookId: string,
-  fields: LogFields,
+  fields: LogFields & Partial<Pick<ReadingLog, 'group_id'>>,
 ): Promise<string> {
   const id = context.device.createUuid();
   await context.engine.enqueueWrite({
@@ -87,14 +87,33 @@ export async function addLog(
   return id;
 }
 
+/** Also writes one log for each of `companionIds`. Returns the id of the member's own log. */
+export async function addLog(
+  context: WriteContext,
+  bookId: string,
+  fields: LogFields,
+  companionIds: readonly string[] = [],
+): Promise<string> {
+  if (companionIds.length === 0) return enqueueLog(context, bookId, fields);
+  const groupFields = { ...fields, group_id: context.device.createUuid() };
+  const id = await enqueueLog(context, bookId, groupFields);
+  for (const memberId of companionIds) {
+    await enqueueLog({ ...context, memberId }, bookId, groupFields);
+  }
+  return id;
+}
+
+/** `log` comes last, so that after a storage failure the same action still reaches the others. */
+function listAffectedLogs({ engine, memberId }: WriteContext, log: ReadingLog): ReadingLog[] {
+  return [...listLinkedLogs(engine.getSnapshot().tables, memberId, log), log];
+}
+
 /** Editing a refused log also corrects and retries the refused write, which blocks the edit. */
-export async function editLog(
+async function enqueueLogUpdate(
   context: WriteContext,
   original: ReadingLog,
-  fields: LogFields,
+  changedFields: Partial<LogFields>,
 ): Promise<void> {
-  const changedFields = getChangedFields(original, fields);
-  if (!changedFields) return;
   await context.engine.enqueueWrite({
     type: 'update_log',
     bookId: original.book_id,
@@ -113,7 +132,20 @@ export async function editLog(
   }
 }
 
-export async function removeLog(context: WriteContext, log: ReadingLog): Promise<void> {
+/** A guardian's edit also changes the children's logs of the same group. */
+export async function editLog(
+  context: WriteContext,
+  original: ReadingLog,
+  fields: LogFields,
+): Promise<void> {
+  const changedFields = getChangedFields(original, fields);
+  if (!changedFields) return;
+  for (const log of listAffectedLogs(context, original)) {
+    await enqueueLogUpdate({ ...context, memberId: log.member_id }, log, changedFields);
+  }
+}
+
+async function enqueueLogDeletion(context: WriteContext, log: ReadingLog): Promise<void> {
   const failed = findFailedWrite(context, 'reading_logs', log.id);
   if (failed) await context.engine.discardWrite(failed);
   await context.engine.enqueueWrite({
@@ -122,4 +154,10 @@ export async function removeLog(context: WriteContext, log: ReadingLog): Promise
     logId: log.id,
     memberId: log.member_id,
   });
+}
+
+/** A guardian's deletion also deletes the children's logs of the same group. */
+export async function removeLog(context: WriteContext, log: ReadingLog): Promise<void> {
+  for (const affected of listAffectedLogs(context, log))
+    await enqueueLogDeletion(context, affected);
 }

@@ -1,7 +1,9 @@
+import { createStore } from 'zustand';
 import type { Device, KeyValueStorage } from '../../device/types';
-import { getReadingState } from '../../domain/readingState';
+import { listManagedChildren } from '../../domain/profiles';
+import { getReadingState, getStateId } from '../../domain/readingState';
 import type { SyncEngine } from '../SyncEngine';
-import { ReadingSession, type LogRequest } from './ReadingSession';
+import { ReadingSession, type LogOwner, type LogRequest } from './ReadingSession';
 
 export interface SessionSubject {
   memberId: string;
@@ -11,6 +13,8 @@ export interface SessionSubject {
 
 /** Turns reader and listening time into logs. */
 export class SessionRecorder {
+  /** The "Reading with" choice by reading state id. The reader and the player share it. */
+  readonly companionStore = createStore<Partial<Record<string, string[]>>>(() => ({}));
   private readonly engine: SyncEngine;
   private readonly device: Pick<Device, 'clock' | 'createUuid'>;
   private readonly storage: KeyValueStorage;
@@ -32,12 +36,18 @@ export class SessionRecorder {
       device: this.device,
       storage: this.storage,
       logFields: { member_id: memberId, book_id: bookId, source, read_index },
+      listCompanions: () => this.listCompanions(memberId, bookId),
       claimTime:
         source === 'audio'
           ? (durationMs) => this.claimListeningTime(memberId, durationMs)
           : this.createReaderTimeClaim(memberId),
       enqueueLog: (log) => this.enqueueLog(log),
     });
+  }
+
+  /** Credits `childIds` with the member's time in the book from now on, until the app ends. */
+  setCompanions(memberId: string, bookId: string, childIds: string[]): void {
+    this.companionStore.setState({ [getStateId(memberId, bookId)]: childIds });
   }
 
   /** Logs the sessions that a kill interrupted. A log that was already queued counts once. */
@@ -47,6 +57,18 @@ export class SessionRecorder {
       for (const log of logs) await this.enqueueLog(log);
       await this.storage.removeItems([key]);
     }
+  }
+
+  private listCompanions(memberId: string, bookId: string): LogOwner[] {
+    const childIds = this.companionStore.getState()[getStateId(memberId, bookId)];
+    if (!childIds) return [];
+    const { tables } = this.engine.getSnapshot();
+    return listManagedChildren(tables.members, memberId)
+      .filter(({ id }) => childIds.includes(id))
+      .map(({ id }) => ({
+        member_id: id,
+        read_index: getReadingState(tables, id, bookId).read_index,
+      }));
   }
 
   private claimListeningTime(memberId: string, durationMs: number): number {

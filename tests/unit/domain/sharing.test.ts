@@ -8,7 +8,20 @@ test('a share id is 64 hex characters', () => {
 
 test('a member publishes only their own items', () => {
   const member = { id: 'tom', is_active: true };
-  expect([canPublish(member, 'tom'), canPublish(member, 'mei')]).toEqual([true, false]);
+  const other = { id: 'mei', is_active: true };
+  expect(canPublish(member, member)).toBe(true);
+  expect(canPublish(member, other)).toBeFalsy();
+});
+
+test("only a guardian publishes a child profile's items", () => {
+  const child = { id: 'ben', is_active: true, is_child: true, is_guardian: false };
+  const guardian = { id: 'mei', is_active: true, is_child: false, is_guardian: true };
+  const member = { id: 'tom', is_active: true, is_child: false, is_guardian: false };
+  expect([guardian, member, child].map((actor) => canPublish(actor, child))).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });
 
 test('the host keeps the port and drops the path', () => {

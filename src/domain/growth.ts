@@ -1,16 +1,22 @@
-import type { BookCompletion, ReadingLog } from '../api/types';
-import { addDays, getWeekStart } from './localDate';
+import type { BookCompletion, Member } from '../api/types';
+import { listDayTotals, sumDailyTotals, type DailyTotals, type LoggedDays } from './dailyTotals';
+import { addMonths, DAYS_PER_WEEK, getMondayNumber, toDayNumber, toLocalDate } from './dayNumber';
+import { groupRows } from './groupRows';
 import { mergeLogs } from './logEntries';
-
-const DAYS_PER_WEEK = 7;
-
-/** One member's minutes by the stored local date of their logs. */
-export type DailyMinutes = ReadonlyMap<string, number>;
+import { listFamilyLogs } from './readerScope';
+import type { Tables } from './tables';
 
 export interface WeekTotal {
   /** A Monday. */
   weekStart: string;
   minutes: number;
+}
+
+export interface MonthTotal {
+  /** `YYYY-MM`. */
+  month: string;
+  /** The earliest first. */
+  completions: BookCompletion[];
 }
 
 export interface Streak {
@@ -19,50 +25,122 @@ export interface Streak {
   needsLogToday: boolean;
 }
 
-/** Returns the daily minutes by member id. A member without logs has no key. */
-export function sumDailyMinutes(logs: Iterable<ReadingLog>): Map<string, DailyMinutes> {
-  const minutesByMember = new Map<string, Map<string, number>>();
-  for (const entry of mergeLogs(logs)) {
-    const { member_id: memberId, date } = entry.logs[0];
-    const dailyMinutes = minutesByMember.get(memberId) ?? new Map<string, number>();
-    dailyMinutes.set(date, (dailyMinutes.get(date) ?? 0) + entry.minutes);
-    minutesByMember.set(memberId, dailyMinutes);
-  }
-  return minutesByMember;
+export interface BookMinutes {
+  bookId: string;
+  minutes: number;
 }
 
-/** Sums Monday to Sunday of the week that contains `date`. */
-export function sumWeekMinutes(dailyMinutes: DailyMinutes, date: string): number {
-  const weekStart = getWeekStart(date);
-  let minutes = 0;
-  for (let dayIndex = 0; dayIndex < DAYS_PER_WEEK; dayIndex++) {
-    minutes += dailyMinutes.get(addDays(weekStart, dayIndex)) ?? 0;
-  }
-  return minutes;
+export interface MemberWeek {
+  member: Member;
+  minutes: number;
+  previousMinutes: number;
+}
+
+export interface FamilyWeek {
+  /** Reading together counts once, so this may be less than the sum of `memberWeeks`. */
+  minutes: number;
+  memberWeeks: MemberWeek[];
+}
+
+function sumWeekMinutes(dailyTotals: DailyTotals, mondayNumber: number): number {
+  const days = listDayTotals(dailyTotals, mondayNumber, DAYS_PER_WEEK);
+  return days.reduce((sum, day) => sum + day.minutes, 0);
 }
 
 /** Returns `weekCount` weeks, the oldest first, ending with the week of `today`. */
 export function calculateWeekTotals(
-  dailyMinutes: DailyMinutes,
+  dailyTotals: DailyTotals,
   today: string,
   weekCount: number,
 ): WeekTotal[] {
   return Array.from({ length: weekCount }, (_, weekIndex) => {
-    const weekStart = addDays(getWeekStart(today), (weekIndex + 1 - weekCount) * DAYS_PER_WEEK);
-    return { weekStart, minutes: sumWeekMinutes(dailyMinutes, weekStart) };
+    const mondayNumber = getMondayNumber(today) + (weekIndex + 1 - weekCount) * DAYS_PER_WEEK;
+    return {
+      weekStart: toLocalDate(mondayNumber),
+      minutes: sumWeekMinutes(dailyTotals, mondayNumber),
+    };
+  });
+}
+
+/** Returns the books read in the week from `weekStart`, the most minutes first. */
+export function listWeekBooks(dailyTotals: DailyTotals, weekStart: string): BookMinutes[] {
+  const days = listDayTotals(dailyTotals, toDayNumber(weekStart), DAYS_PER_WEEK);
+  const minutesByBook = new Map<string, number>();
+  for (const { logs, minutes } of mergeLogs(days.flatMap((day) => day.logs))) {
+    minutesByBook.set(logs[0].book_id, (minutesByBook.get(logs[0].book_id) ?? 0) + minutes);
+  }
+  return [...minutesByBook]
+    .map(([bookId, minutes]) => ({ bookId, minutes }))
+    .sort((left, right) => right.minutes - left.minutes);
+}
+
+/** Returns `monthCount` months, the oldest first, ending with `lastMonth` (`YYYY-MM`). */
+export function calculateMonthTotals(
+  completions: readonly BookCompletion[],
+  lastMonth: string,
+  monthCount: number,
+): MonthTotal[] {
+  const firstMonth = addMonths(lastMonth, 1 - monthCount);
+  const recentCompletions = completions.filter(({ date }) => date >= firstMonth);
+  return Array.from({ length: monthCount }, (_, monthIndex) => {
+    const month = addMonths(firstMonth, monthIndex);
+    return {
+      month,
+      completions: recentCompletions
+        .filter(({ date }) => date.startsWith(month))
+        .sort((left, right) => toDayNumber(left.date) - toDayNumber(right.date)),
+    };
   });
 }
 
 /** Counts consecutive logged days up to `today`. A day that is not over does not break the run. */
-export function calculateStreak(dailyMinutes: DailyMinutes, today: string): Streak {
-  const hasLogToday = dailyMinutes.has(today);
-  let date = hasLogToday ? today : addDays(today, -1);
+export function calculateStreak(loggedDays: LoggedDays, today: string): Streak {
+  const todayNumber = toDayNumber(today);
+  const hasLogToday = loggedDays.has(todayNumber);
+  const lastDayNumber = hasLogToday ? todayNumber : todayNumber - 1;
   let dayCount = 0;
-  while (dailyMinutes.has(date)) {
-    dayCount++;
-    date = addDays(date, -1);
-  }
+  while (loggedDays.has(lastDayNumber - dayCount)) dayCount++;
   return { dayCount, needsLogToday: dayCount > 0 && !hasLogToday };
+}
+
+/** Returns the day count of the longest run up to `today`. */
+export function calculateLongestStreak(loggedDays: LoggedDays, today: string): number {
+  const todayNumber = toDayNumber(today);
+  let longestDayCount = 0;
+  for (const firstDayNumber of loggedDays) {
+    if (loggedDays.has(firstDayNumber - 1)) continue;
+    let dayNumber = firstDayNumber;
+    while (dayNumber <= todayNumber && loggedDays.has(dayNumber)) dayNumber++;
+    longestDayCount = Math.max(longestDayCount, dayNumber - firstDayNumber);
+  }
+  return longestDayCount;
+}
+
+/** Compares each of `members` with their own previous week, keeping their order. */
+export function calculateFamilyWeek(
+  tables: Pick<Tables, 'reading_logs' | 'members'>,
+  members: readonly Member[],
+  today: string,
+): FamilyWeek {
+  const mondayNumber = getMondayNumber(today);
+  const previousWeekStart = toLocalDate(mondayNumber - DAYS_PER_WEEK);
+  const recentLogs = [...tables.reading_logs.values()].filter(
+    (log) => log.date >= previousWeekStart,
+  );
+
+  const logsByMember = groupRows(recentLogs, 'member_id');
+  const familyTotals = sumDailyTotals(listFamilyLogs(recentLogs, tables.members));
+  return {
+    minutes: sumWeekMinutes(familyTotals, mondayNumber),
+    memberWeeks: members.map((member) => {
+      const dailyTotals = sumDailyTotals(logsByMember.get(member.id) ?? []);
+      return {
+        member,
+        minutes: sumWeekMinutes(dailyTotals, mondayNumber),
+        previousMinutes: sumWeekMinutes(dailyTotals, mondayNumber - DAYS_PER_WEEK),
+      };
+    }),
+  };
 }
 
 /** Each re-read counts. */

@@ -1,35 +1,38 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../components/Screen';
 import { useSheet } from '../components/useSheet';
-import { sumDailyMinutes } from '../domain/growth';
+import type { ReaderScope } from '../domain/readerScope';
 import { FirstSyncState } from '../features/books/FirstSyncState';
-import { FamilyWeekCard } from '../features/growth/FamilyWeekCard';
+import { GrowthCards } from '../features/growth/GrowthCards';
 import { GrowthSkeleton } from '../features/growth/GrowthSkeleton';
-import { MemberGrowth } from '../features/growth/MemberGrowth';
 import { MemberSwitcherButton, MemberSwitcherSheet } from '../features/growth/MemberSwitcher';
 import { SyncBanner } from '../features/sync/SyncBanner';
-import { WordListEntry } from '../features/words/WordListEntry';
 import { useFormatters } from '../i18n/useFormatters';
 import type { TabScreenProps } from '../navigation/routes';
 import { useToday } from '../state/useToday';
-import { useActiveMembers, useCurrentMember, useSnapshot, useSyncEngine } from '../sync/hooks';
+import {
+  useActiveMembers,
+  useCurrentMember,
+  useCurrentMemberId,
+  useSnapshot,
+  useSyncEngine,
+} from '../sync/hooks';
 
-export function GrowthScreen({ navigation }: TabScreenProps<'Growth'>): ReactElement {
+function GrowthContent({ navigation }: TabScreenProps<'Growth'>): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const engine = useSyncEngine();
   const today = useToday();
-  const { tables, isHistoryLoaded } = useSnapshot();
+  const { isHistoryLoaded } = useSnapshot();
   const members = useActiveMembers();
-  const currentMember = useCurrentMember();
+  const viewer = useCurrentMember();
   const switcher = useSheet();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const member = members.find(({ id }) => id === selectedId) ?? currentMember;
-  const hasOtherMembers = members.length > 1;
-  const logs = tables.reading_logs;
-  const minutesByMember = useMemo(() => sumDailyMinutes(logs.values()), [logs]);
+  const [scope, setScope] = useState<ReaderScope>(useCurrentMemberId());
+  // A selected member who leaves the family falls back to the whole family.
+  const member = members.find(({ id }) => id === scope) ?? null;
+  const canSwitch = viewer !== undefined && (members.length > 1 || member === null);
 
   return (
     <>
@@ -37,38 +40,37 @@ export function GrowthScreen({ navigation }: TabScreenProps<'Growth'>): ReactEle
         title={t('growth.title')}
         eyebrow={formatDate(today, 'weekdayAndDate')}
         actions={
-          member &&
-          hasOtherMembers && (
-            <MemberSwitcherButton member={member} onPress={() => switcher.open(true)} />
-          )
+          canSwitch && <MemberSwitcherButton member={member} onPress={() => switcher.open(true)} />
         }
         onRefresh={() => engine.syncNow()}
       >
         <SyncBanner />
-        {member && isHistoryLoaded ? (
-          <>
-            <MemberGrowth
-              member={member}
-              dailyMinutes={minutesByMember.get(member.id) ?? new Map()}
-              today={today}
-              onOpenShelf={() => navigation.navigate('Bookshelf')}
-            />
-            {hasOtherMembers && <FamilyWeekCard minutesByMember={minutesByMember} today={today} />}
-            <WordListEntry />
-          </>
+        {viewer && isHistoryLoaded ? (
+          <GrowthCards
+            member={member}
+            viewer={viewer}
+            today={today}
+            onOpenShelf={() => navigation.navigate('Bookshelf')}
+            onOpenProfile={() => navigation.navigate('Profile')}
+          />
         ) : (
           <FirstSyncState>
             <GrowthSkeleton />
           </FirstSyncState>
         )}
       </Screen>
-      {switcher.value && member && (
+      {switcher.value && (
         <MemberSwitcherSheet
           {...switcher.sheetProps}
-          selectedId={member.id}
-          onSelect={setSelectedId}
+          scope={member?.id ?? null}
+          onSelect={setScope}
         />
       )}
     </>
   );
+}
+
+/** The `key` resets the selected member when the profile is switched. */
+export function GrowthScreen(props: TabScreenProps<'Growth'>): ReactElement {
+  return <GrowthContent key={useCurrentMemberId()} {...props} />;
 }

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,27 +10,34 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import type { ReaderScope } from '../../domain/readerScope';
 import { useActiveMembers } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { maxFontScales } from '../../theme/typography';
 import { MemberAvatar } from '../family/MemberAvatar';
 
 interface MemberSwitcherButtonProps {
-  member: Member;
+  /** Null for the whole family. */
+  member: Member | null;
   onPress: () => void;
 }
 
 export function MemberSwitcherButton({ member, onPress }: MemberSwitcherButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [firstName] = member.display_name.split(' ');
+  const name = member?.display_name ?? t('growth.switcher.familyShort');
+  const [firstName] = name.split(' ');
   return (
     <Touchable
-      aria-label={t('growth.switcher.label', { name: member.display_name })}
+      aria-label={t('growth.switcher.label', { name })}
       onPress={onPress}
       style={styles.button}
     >
-      <MemberAvatar memberId={member.id} size={26} />
+      {member ? (
+        <MemberAvatar memberId={member.id} size={26} />
+      ) : (
+        <Icon icon={Users} color="accentText" />
+      )}
       <Text
         variant="label"
         numberOfLines={1}
@@ -44,30 +52,39 @@ export function MemberSwitcherButton({ member, onPress }: MemberSwitcherButtonPr
 }
 
 interface MemberSwitcherSheetProps extends SheetControlProps {
-  selectedId: string;
-  onSelect: (memberId: string) => void;
+  scope: ReaderScope;
+  onSelect: (scope: ReaderScope) => void;
 }
 
 export function MemberSwitcherSheet({
-  selectedId,
+  scope,
   onSelect,
   ...sheetProps
 }: MemberSwitcherSheetProps): ReactElement {
   const { t } = useTranslation();
   const members = useActiveMembers();
+
+  function selectScope(nextScope: ReaderScope): void {
+    onSelect(nextScope);
+    sheetProps.onClose();
+  }
+
   return (
     <Sheet {...sheetProps} title={t('growth.switcher.title')}>
       <ListGroup>
+        <ListRow
+          icon={Users}
+          title={t('growth.switcher.family')}
+          isSelected={scope === null}
+          onPress={() => selectScope(null)}
+        />
         {members.map((member) => (
           <ListRow
             key={member.id}
             leading={<MemberAvatar memberId={member.id} />}
             title={member.display_name}
-            isSelected={member.id === selectedId}
-            onPress={() => {
-              onSelect(member.id);
-              sheetProps.onClose();
-            }}
+            isSelected={member.id === scope}
+            onPress={() => selectScope(member.id)}
           />
         ))}
       </ListGroup>

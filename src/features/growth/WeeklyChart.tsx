@@ -1,34 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import type { WeekTotal } from '../../domain/growth';
-import { useFormatters } from '../../i18n/useFormatters';
-import { createStyles } from '../../theme/createStyles';
+import { useSheet } from '../../components/useSheet';
+import type { DailyTotals } from '../../domain/dailyTotals';
+import { listWeekBooks, type WeekTotal } from '../../domain/growth';
+import { addDays } from '../../domain/localDate';
+import { BarChart } from './BarChart';
+import { ChartCard } from './ChartCard';
+import { PeriodSheet, type PeriodDetails } from './PeriodSheet';
+import { useGrowthFormatters } from './useGrowthFormatters';
+import { WeekChange } from './WeekChange';
 
-const MAX_BAR_HEIGHT = 96;
-const MIN_BAR_HEIGHT = 4;
-
-function WeekChange({ minutes }: { minutes: number }): ReactElement {
-  const { t } = useTranslation();
-  const direction = minutes > 0 ? 'increase' : 'decrease';
-  const change = t(`growth.chart.${direction}`, { minutes: Math.abs(minutes) });
-  return (
-    <Text variant="mono" color={minutes > 0 ? 'success' : 'textSecondary'}>
-      {change}
-    </Text>
-  );
+interface WeeklyChartProps {
+  /** Ends with the current week. */
+  weeks: WeekTotal[];
+  dailyTotals: DailyTotals;
 }
 
-/** `weeks` ends with the current week. Each bar is one labelled element for screen readers. */
-export function WeeklyChart({ weeks }: { weeks: WeekTotal[] }): ReactElement {
+export function WeeklyChart({ weeks, dailyTotals }: WeeklyChartProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDateRange, formatMinutes } = useGrowthFormatters();
+  const sheet = useSheet<PeriodDetails>();
   const currentIndex = weeks.length - 1;
-  const maxMinutes = Math.max(1, ...weeks.map((week) => week.minutes));
   const change = (weeks[currentIndex]?.minutes ?? 0) - (weeks[currentIndex - 1]?.minutes ?? 0);
 
   // Every second week is dated, counting back from the current one, so that no labels touch.
@@ -37,64 +30,35 @@ export function WeeklyChart({ weeks }: { weeks: WeekTotal[] }): ReactElement {
     return (currentIndex - weekIndex) % 2 === 0 ? formatDate(weekStart, 'numeric') : '';
   }
 
+  function openWeek({ weekStart, minutes }: WeekTotal): void {
+    sheet.open({
+      title: formatDateRange(weekStart, addDays(weekStart, 6)),
+      figure: formatMinutes(minutes),
+      books: listWeekBooks(dailyTotals, weekStart).map((book) => ({
+        key: book.bookId,
+        bookId: book.bookId,
+        detail: formatMinutes(book.minutes),
+      })),
+      emptyMessage: t('growth.emptyWeek'),
+    });
+  }
+
+  const bars = weeks.map((week, weekIndex) => ({
+    key: week.weekStart,
+    value: week.minutes,
+    axisLabel: getAxisLabel(week.weekStart, weekIndex),
+    description: t('growth.chart.week', {
+      date: formatDate(week.weekStart, 'monthAndDay'),
+      count: week.minutes,
+    }),
+    isCurrent: weekIndex === currentIndex,
+    onPress: () => openWeek(week),
+  }));
+
   return (
-    <Card>
-      <View style={styles.header}>
-        <Text role="heading" variant="cardTitle" style={styles.title}>
-          {t('growth.chart.title')}
-        </Text>
-        {change !== 0 && <WeekChange minutes={change} />}
-      </View>
-      <View style={styles.columns}>
-        {weeks.map(({ weekStart, minutes }, weekIndex) => {
-          const isCurrent = weekIndex === currentIndex;
-          const textColor = isCurrent ? 'text' : 'textSecondary';
-          const heightStyle = {
-            height: Math.max(MIN_BAR_HEIGHT, (minutes / maxMinutes) * MAX_BAR_HEIGHT),
-          };
-          const date = formatDate(weekStart, 'monthAndDay');
-          return (
-            <View
-              key={weekStart}
-              accessible
-              role="img"
-              aria-label={t('growth.chart.week', { date, count: minutes })}
-              style={styles.column}
-            >
-              <Text variant="mono" color={textColor} allowFontScaling={false} style={styles.label}>
-                {minutes}
-              </Text>
-              <View
-                style={[
-                  styles.bar,
-                  minutes === 0 && styles.emptyBar,
-                  isCurrent && styles.currentBar,
-                  heightStyle,
-                ]}
-              />
-              <Text variant="mono" color={textColor} allowFontScaling={false} style={styles.label}>
-                {getAxisLabel(weekStart, weekIndex)}
-              </Text>
-            </View>
-          );
-        })}
-      </View>
-    </Card>
+    <ChartCard title={t('growth.chart.title')} summary={<WeekChange minutes={change} />}>
+      <BarChart bars={bars} />
+      <PeriodSheet sheet={sheet} />
+    </ChartCard>
   );
 }
-
-const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { flexGrow: 1 },
-  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  column: { flex: 1, minWidth: 0, gap: spacing.xs },
-  label: {
-    height: typography.mono.lineHeight,
-    marginHorizontal: -spacing.md,
-    fontSize: 11,
-    textAlign: 'center',
-  },
-  bar: { borderRadius: radii.cover - 1, backgroundColor: colors.accentMuted },
-  emptyBar: { backgroundColor: colors.track },
-  currentBar: { backgroundColor: colors.accent },
-}));

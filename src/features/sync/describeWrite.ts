@@ -83,6 +83,7 @@ function formatFields(
   return {
     display_name: fields.display_name,
     interests: formatField(fields.interests, formatters.formatList),
+    weekly_goal_minutes: formatField(fields.weekly_goal_minutes, formatters.formatMinutes),
     title: fields.title,
     authors: formatField(fields.authors, formatters.formatList),
     isbn: formatField(fields.isbn),

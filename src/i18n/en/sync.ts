@@ -58,6 +58,7 @@ export const sync = {
   fields: {
     display_name: 'Name',
     interests: 'Interests',
+    weekly_goal_minutes: 'Weekly goal',
     title: 'Title',
     authors: 'Authors',
     isbn: 'ISBN',

@@ -57,6 +57,7 @@ export const sync: ChineseTranslation<typeof english> = {
   fields: {
     display_name: '名字',
     interests: '兴趣',
+    weekly_goal_minutes: '每周目标',
     title: '书名',
     authors: '作者',
     isbn: 'ISBN',

@@ -1,7 +1,9 @@
 import type { Member } from '../../api/types';
 import { getChangedFields, type WriteContext } from './writeContext';
 
-export type ProfileFields = Partial<Pick<Member, 'display_name' | 'interests'>>;
+export type ProfileFields = Partial<
+  Pick<Member, 'display_name' | 'interests' | 'weekly_goal_minutes'>
+>;
 
 export async function editProfile(
   { engine }: WriteContext,

@@ -1,11 +1,14 @@
 import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { test } from '../support/fixtures';
+import { addChild, createGroupLog, selectScope } from '../support/growthSteps';
 import {
   getButton,
   getVisibleLabel,
   getVisibleText,
   logSession,
   openBook,
+  selectOption,
 } from '../support/readingSteps';
 import { getLocalDate } from '../support/TestApi';
 
@@ -34,7 +37,7 @@ test('an offline log counts in Growth at once', async ({ api, openSignedInDevice
 
   await expect(getVisibleLabel(page, 'This week: 25 min')).toBeVisible();
   await expect(getVisibleLabel(page, 'Streak: 1 day')).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Week of .*: 25 minutes$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Week of .*: 25 minutes$/ })).toBeVisible();
 });
 
 test('a streak that ends yesterday asks for a log today', async ({ api, openSignedInDevice }) => {
@@ -68,4 +71,117 @@ test('the family card keeps the order of joining', async ({ api, openSignedInDev
   const { page } = await openSignedInDevice(tom);
   await openGrowth(page);
   await expect(page.getByLabel(/Reed: \d+ min$/)).toHaveText([/Anna Reed0 min/, /Tom Reed20 min/]);
+});
+
+test('a shared log counts for each child, and once for the family', async ({
+  api,
+  openSignedInDevice,
+}) => {
+  const anna = await api.createFamily();
+  const children = [await addChild(anna, 'Ben'), await addChild(anna, 'Lily')];
+  await createGroupLog([anna, ...children], await api.createBook(anna, { title: 'Matilda' }));
+  const { page } = await openSignedInDevice(anna);
+  await openGrowth(page);
+
+  await selectScope(page, 'Whole family');
+
+  await expect(page.getByTestId('member-week')).toHaveText([
+    /Anna Reed20 min/,
+    /Ben20 min/,
+    /Lily20 min/,
+  ]);
+  await expect(page.getByTestId('family-week-total')).toHaveText('20 min');
+  await expect(getVisibleLabel(page, 'This week: 20 min')).toBeVisible();
+});
+
+test("a week's bar leads to its books", async ({ api, openSignedInDevice }) => {
+  const anna = await api.createFamily();
+  await api.createLog(anna, await api.createBook(anna, { title: 'Matilda' }));
+  const { page } = await openSignedInDevice(anna);
+  await openGrowth(page);
+
+  await page.getByRole('button', { name: /^Week of .*: 20 minutes$/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Matilda 20 min' }).click();
+
+  await expect(getButton(page, 'Log session')).toBeVisible();
+});
+
+test("a guardian sets and removes a child's weekly goal", async ({ api, openSignedInDevice }) => {
+  const anna = await api.createFamily();
+  const ben = await addChild(anna, 'Ben');
+  await api.createLog(ben, await api.createBook(anna, { title: 'Matilda' }));
+  const fetchGoal = async () =>
+    (await api.fetchFamilyRows(anna)).members.find(({ id }) => id === ben.memberId)
+      .weekly_goal_minutes;
+  const { page } = await openSignedInDevice(anna);
+  await openGrowth(page);
+  await selectScope(page, 'Ben');
+
+  await page.getByRole('button', { name: 'Set a weekly goal' }).click();
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Enter a whole number from 1 to 10080.')).toBeVisible();
+  await selectOption(page, '10 min a day');
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, '20 of 70 min')).toBeVisible();
+  await expect.poll(fetchGoal).toBe(70);
+
+  await getButton(page, 'Change the weekly goal').click();
+  await getButton(page, 'Remove goal').click();
+  await expect.poll(fetchGoal).toBeNull();
+});
+
+test('Reading History filters by member and book', async ({ api, openSignedInDevice }) => {
+  const anna = await api.createFamily();
+  const ben = await addChild(anna, 'Ben');
+  await createGroupLog([anna, ben], await api.createBook(anna, { title: 'Matilda' }));
+  await api.createLog(ben, await api.createBook(anna, { title: 'Heidi' }), {
+    date: getLocalDate(1),
+  });
+  const { page } = await openSignedInDevice(anna);
+  const rows = page.getByTestId('history-row').filter({ visible: true });
+  await openGrowth(page);
+  await page.getByRole('button', { name: 'Reading History' }).click();
+  await expect(rows).toHaveText([/Matilda.*with Ben/]);
+
+  await selectOption(page, 'Everyone');
+  await expect(rows).toHaveCount(2);
+
+  await getButton(page, 'Book: All books').click();
+  await page.getByRole('radio', { name: 'Heidi' }).click();
+  await expect(rows).toHaveText([/Heidi.*Ben/]);
+});
+
+test('the school log of a picked range is shared as a page, offline', async ({
+  api,
+  openSignedInDevice,
+}) => {
+  const anna = await api.createFamily();
+  const ben = await addChild(anna, 'Ben');
+  const bookId = await api.createBook(anna, { title: '小王子 <b>' });
+  await createGroupLog([anna, ben], bookId, { date: getLocalDate(70), pages_to: 12 });
+  const device = await openSignedInDevice(anna);
+  const { page } = device;
+  await openGrowth(page);
+  await selectScope(page, 'Ben');
+  await device.goOffline();
+  await page.getByRole('button', { name: 'School reading log' }).click();
+  await expect(getVisibleText(page, 'No reading on these days')).toBeVisible();
+
+  await page.getByRole('button', { name: /^From/ }).click();
+  await page.getByLabel('From', { exact: true }).fill(getLocalDate(70));
+  await page.getByLabel('From', { exact: true }).press('Enter');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Print or share').click(),
+  ]);
+
+  const printPage = await page.context().newPage();
+  await printPage.setContent(await readFile(await download.path(), 'utf8'));
+  await expect(printPage.locator('tbody tr').first().getByRole('cell')).toHaveText([
+    /\d/,
+    '小王子 <b>',
+    'p. 1–12',
+    '20',
+    'Anna Reed',
+  ]);
 });

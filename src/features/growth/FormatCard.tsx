@@ -1,0 +1,69 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import type { ReadingYear } from '../../domain/readingYear';
+import { useFormatters } from '../../i18n/useFormatters';
+import { colorsByScheme } from '../../theme/colors';
+import { createStyles } from '../../theme/createStyles';
+import { ChartCard } from './ChartCard';
+import { Ring } from './Ring';
+
+// The light scheme's amber and green are darkened for text, and look dull as filled shapes.
+const FORMATS = [
+  { source: 'manual', color: colorsByScheme.dark.warning },
+  { source: 'reader', color: colorsByScheme.dark.accent },
+  { source: 'audio', color: colorsByScheme.dark.success },
+] as const;
+
+/** `year.minutes` must be above zero. */
+export function FormatCard({ year }: { year: ReadingYear }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMinutes } = useFormatters();
+  const segments = FORMATS.map(({ source, color }) => ({
+    fraction: year.minutesBySource[source] / year.minutes,
+    color,
+  }));
+
+  return (
+    <ChartCard title={t('growth.formats.title')} period={t('growth.formats.period')}>
+      <View style={styles.body}>
+        <Ring segments={segments}>
+          <View>
+            <Icon icon={Clock} size="xl" color="textSecondary" />
+          </View>
+        </Ring>
+        <View style={styles.legend}>
+          {FORMATS.map(({ source, color }) => {
+            const label = t(`growth.formats.sources.${source}`);
+            const duration = formatMinutes(year.minutesBySource[source]);
+            const colorStyle = { backgroundColor: color };
+            return (
+              <View key={source} accessible aria-label={`${label}: ${duration}`} style={styles.row}>
+                <View style={[styles.swatch, colorStyle]} />
+                <Text variant="label" style={styles.label}>
+                  {label}
+                </Text>
+                <Text variant="mono" color="textSecondary">
+                  {duration}
+                </Text>
+              </View>
+            );
+          })}
+        </View>
+      </View>
+    </ChartCard>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  legend: { flex: 1, gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  swatch: { width: 8, height: 8, borderRadius: radii.round },
+  label: { flexGrow: 1 },
+}));

@@ -11,6 +11,7 @@ export function createServerEnvironment(databaseUrl: string, publicUrl: string):
     PUBLIC_URL: publicUrl,
     MEDIA_ROOT: path.join(serverDirectory, 'media'),
     SECRET_KEY: 'development-only-secret-key-that-protects-no-real-data',
+    EMAIL_URL: 'consolemail://',
     SIGNUP_LIMIT_PER_HOUR: '100000',
     PYTHONUNBUFFERED: '1',
   };

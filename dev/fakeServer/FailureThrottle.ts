@@ -1,7 +1,6 @@
 import type { Clock } from '../../src/device/types';
 import { RequestError } from './errors';
 
-const maxFailureCount = 10;
 const windowMs = 15 * 60 * 1000;
 
 interface FailureWindow {
@@ -13,11 +12,14 @@ interface FailureWindow {
 export class FailureThrottle {
   private readonly windowsByKey = new Map<string, FailureWindow>();
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly maxFailureCount = 10,
+  ) {}
 
   checkLimit(key: string): void {
     const { failureCount, endsAtMs } = this.getWindow(key);
-    if (failureCount >= maxFailureCount) {
+    if (failureCount >= this.maxFailureCount) {
       const remainingMs = endsAtMs - this.clock.getNow().getTime();
       const error = new RequestError('throttled', `${key} has ${failureCount} failed attempts`);
       error.headers = { 'Retry-After': String(Math.ceil(remainingMs / 1000)) };

@@ -5,12 +5,13 @@ import { LIMITS } from '../../src/domain/validation';
 const alphabet = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const lifetimeMs = 14 * 24 * 60 * 60 * 1000;
 
+export function generateCode(length: number): string {
+  return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
+}
+
 export function createInvite(now: Date): Pick<Family, 'invite_code' | 'invite_expires_at'> {
-  const characters = Array.from({ length: LIMITS.inviteCodeLength }, () =>
-    alphabet.charAt(randomInt(alphabet.length)),
-  );
   return {
-    invite_code: characters.join(''),
+    invite_code: generateCode(LIMITS.inviteCodeLength),
     invite_expires_at: new Date(now.getTime() + lifetimeMs).toISOString(),
   };
 }

@@ -10,6 +10,7 @@ import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Text } from '../components/Text';
 import { useSheet } from '../components/useSheet';
+import { NoFamilyDataGroup } from '../features/account/NoFamilyDataGroup';
 import { SignOutSheet } from '../features/auth/SignOutSheet';
 import { CreateFamilyForm } from '../features/family/CreateFamilyForm';
 import { JoinFamilyForm } from '../features/family/JoinFamilyForm';
@@ -54,7 +55,10 @@ export function FamilySetupScreen(): ReactElement | null {
       <View style={[styles.form, mode !== 'join' && styles.hidden]}>
         <JoinFamilyForm />
       </View>
-      <View style={styles.account}>
+      <View style={styles.data}>
+        <NoFamilyDataGroup />
+      </View>
+      <View>
         <Text variant="small" color="textSecondary" isCentered>
           {t('family.setup.signedInAs', { email: session.account.email })}
         </Text>
@@ -74,5 +78,5 @@ const useStyles = createStyles(({ spacing }) => ({
   header: { gap: spacing.lg, marginTop: spacing.lg },
   form: { gap: spacing.lg, marginTop: spacing.xs },
   hidden: { display: 'none' },
-  account: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xxl },
+  data: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xxl },
 }));

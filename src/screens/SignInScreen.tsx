@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../components/Button';
@@ -14,9 +15,11 @@ import { useAuthDefaults } from '../features/auth/useAuthDefaults';
 import { useFormSubmission } from '../features/sync/useFormSubmission';
 import type { RootScreenProps } from '../navigation/routes';
 import { useAppServices, useSession } from '../state/appServices';
+import { createStyles } from '../theme/createStyles';
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { config, sessionManager } = useAppServices();
   const session = useSession();
   const defaults = useAuthDefaults(route.params);
@@ -40,6 +43,11 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
     navigation.replace('SignUp', { email, serverUrl });
   }
 
+  function openRecovery(): void {
+    const { email, serverUrl } = form.getValues();
+    navigation.navigate('PasswordRecovery', { email, serverUrl });
+  }
+
   return (
     <Screen
       title={t('auth.signIn.title')}
@@ -60,14 +68,23 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
-        {...getPasswordProps(t)}
-        control={form.control}
-        name="password"
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <View>
+        <FormTextField
+          {...getPasswordProps(t)}
+          control={form.control}
+          name="password"
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
+        <Button
+          variant="link"
+          size="small"
+          label={t('auth.recovery.link')}
+          style={styles.recoveryLink}
+          onPress={openRecovery}
+        />
+      </View>
       <FormTextField
         {...getServerUrlProps(t)}
         control={form.control}
@@ -84,3 +101,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  recoveryLink: { alignSelf: 'flex-end', marginBottom: -spacing.lg },
+}));

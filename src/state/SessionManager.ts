@@ -3,6 +3,15 @@ import { ApiClient } from '../api/ApiClient';
 import { fetchData, type Operation } from '../api/transport';
 import type { Account, Schemas } from '../api/types';
 import type { Device } from '../device/types';
+import {
+  eraseMembers,
+  finishCleanup,
+  listMemberIds,
+  recordMemberId,
+  runCleanup,
+  scheduleCleanup,
+} from './deviceCleanup';
+import { RevocationQueue } from './RevocationQueue';
 
 const SESSION_KEY = 'v1/session';
 const REFRESH_TOKEN_KEY = 'refresh_token';
@@ -36,13 +45,17 @@ interface StoredSession {
 export class SessionManager {
   readonly store = createStore<Session>(() => ({ status: 'loading' }));
   private readonly device: Device;
+  private readonly revocationQueue: RevocationQueue;
 
   constructor(device: Device) {
     this.device = device;
+    this.revocationQueue = new RevocationQueue(device);
   }
 
   /** Reads the stored session. It needs no network, and signs out if storage is unreadable. */
   async restoreSession(): Promise<void> {
+    this.revocationQueue.startRetrying();
+    finishCleanup(this.device).catch(console.warn);
     try {
       const [text, refreshToken] = await Promise.all([
         this.device.storage.getItem(SESSION_KEY),
@@ -89,12 +102,36 @@ export class SessionManager {
 
   /** Works offline. Queued writes stay on the device for the account's next sign-in. */
   async signOut(): Promise<void> {
-    const { serverUrl, api } = this.getSignedInSession();
+    const { serverUrl } = this.getSignedInSession();
+    const refreshToken = await this.device.secrets.getSecret(REFRESH_TOKEN_KEY);
+    // In this order, a token that is queued for revocation can never restore a session.
     await this.device.secrets.removeSecret(REFRESH_TOKEN_KEY);
+    if (refreshToken !== null) {
+      await this.revocationQueue.enqueueRevocation({ serverUrl, refreshToken }).catch(console.warn);
+    }
     this.setSignedOut(serverUrl, null);
-    // If the request fails, the session stays on the server, but nobody holds its token.
-    api.revokeSession().catch(() => undefined);
     await this.storeSession({ serverUrl, account: null });
+    await runCleanup(this.device).catch(console.warn);
+  }
+
+  /**
+   * Signs out of an account that the server has deleted, and removes its data and that of
+   * `childIds` from the device. Never rejects: the deletion has happened whatever fails here.
+   */
+  async eraseAccount({ serverUrl, account }: SignedInSession, childIds: string[]): Promise<void> {
+    const { storage, secrets } = this.device;
+    this.setSignedOut(serverUrl, null);
+    try {
+      const memberIds = [...(await listMemberIds(storage, account)), ...childIds];
+      // On a full disk these writes fail, and the removals must still run.
+      await scheduleCleanup(storage, { memberIds }).catch(console.warn);
+      await this.storeSession({ serverUrl, account: null }).catch(console.warn);
+      await secrets.removeSecret(REFRESH_TOKEN_KEY);
+      await eraseMembers(this.device, memberIds);
+      await runCleanup(this.device);
+    } catch (error) {
+      console.warn(`erasing the data of account ${account.id} failed`, error);
+    }
   }
 
   /** Records a membership change that this device made. */
@@ -166,6 +203,7 @@ export class SessionManager {
         if (!this.isCurrentClient(api)) return;
         this.setSignedOut(serverUrl, account.email);
         this.device.secrets.removeSecret(REFRESH_TOKEN_KEY).catch(console.warn);
+        runCleanup(this.device).catch(console.warn);
       },
     });
     this.store.setState({ status: 'signed_in', serverUrl, account, api, wasRemoved: false }, true);
@@ -175,7 +213,8 @@ export class SessionManager {
     this.store.setState({ status: 'signed_out', serverUrl, expiredEmail }, true);
   }
 
-  private storeSession(session: StoredSession): Promise<void> {
-    return this.device.storage.setItem(SESSION_KEY, JSON.stringify(session));
+  private async storeSession(session: StoredSession): Promise<void> {
+    await this.device.storage.setItem(SESSION_KEY, JSON.stringify(session));
+    if (session.account) await recordMemberId(this.device.storage, session.account);
   }
 }

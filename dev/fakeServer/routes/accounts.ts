@@ -3,6 +3,7 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 import type { Schemas } from '../../../src/api/types';
 import {
+  createTextSchema,
   displayNameSchema,
   emailSchema,
   newPasswordSchema,
@@ -17,23 +18,35 @@ import { serializeAccount, type ServerState, type StoredAccount } from '../serve
 /** A sample of the real server's list. */
 const commonPasswords = ['password', 'password1', 'password123', '12345678', 'qwertyuiop'];
 
+export const strongPasswordSchema = newPasswordSchema.refine(
+  (password) => !commonPasswords.includes(password.toLowerCase()),
+  'password_too_common',
+);
+export const deviceNameSchema = createTextSchema(100).default('');
+
 const signUpSchema = z.object({
   email: emailSchema,
-  password: newPasswordSchema.refine(
-    (password) => !commonPasswords.includes(password.toLowerCase()),
-    'password_too_common',
-  ),
+  password: strongPasswordSchema,
+  device_name: deviceNameSchema,
   display_name: displayNameSchema,
 });
-const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+const signInSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  device_name: deviceNameSchema,
+});
 const refreshTokenSchema = z.object({ refresh_token: z.string().min(1, 'required') });
 
-function findAccount(state: ServerState, email: string): StoredAccount | undefined {
+export function findAccount(state: ServerState, email: string): StoredAccount | undefined {
   return [...state.accountsById.values()].find((account) => account.email === email);
 }
 
-function createAuthResult(state: ServerState, account: StoredAccount): Schemas['AuthResult'] {
-  const refreshToken = state.sessions.createSession(account.id);
+export function createAuthResult(
+  state: ServerState,
+  account: StoredAccount,
+  deviceName: string,
+): Schemas['AuthResult'] {
+  const refreshToken = state.sessions.createSession(account.id, deviceName);
   return {
     access_token: state.sessions.createAccessToken(refreshToken),
     refresh_token: refreshToken,
@@ -46,24 +59,24 @@ export function createAccountRoutes(state: ServerState): Hono {
   const signInThrottle = new FailureThrottle(state.clock);
 
   routes.post('/auth/signup', async (context) => {
-    const { email, password, display_name } = await readBody(context, signUpSchema);
+    const { email, password, display_name, device_name } = await readBody(context, signUpSchema);
     if (findAccount(state, email)) {
       throw createValidationError({ email: 'email_taken' });
     }
     const account = { id: randomUUID(), email, password, displayName: display_name };
     state.accountsById.set(account.id, account);
-    return context.json(createAuthResult(state, account), 201);
+    return context.json(createAuthResult(state, account, device_name), 201);
   });
 
   routes.post('/auth/signin', async (context) => {
-    const { email, password } = await readBody(context, signInSchema);
+    const { email, password, device_name } = await readBody(context, signInSchema);
     signInThrottle.checkLimit(email);
     const account = findAccount(state, email);
     if (account?.password !== password) {
       signInThrottle.recordFailure(email);
       throw new RequestError('invalid_credentials', 'email and password match no account');
     }
-    return context.json(createAuthResult(state, account));
+    return context.json(createAuthResult(state, account, device_name));
   });
 
   routes.post('/auth/refresh', async (context) => {

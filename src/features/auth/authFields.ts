@@ -48,6 +48,17 @@ export function getPasswordProps(t: TFunction): AuthFieldProps {
   };
 }
 
+export function getNewPasswordProps(t: TFunction): AuthFieldProps {
+  const passwordProps = getPasswordProps(t);
+  return {
+    ...passwordProps,
+    label: t('auth.newPassword.label'),
+    hint: t('auth.password.hint', { min: LIMITS.minPasswordLength }),
+    autoComplete: 'new-password',
+    errorMessages: { ...passwordProps.errorMessages, required: t('auth.newPassword.required') },
+  };
+}
+
 export function getServerUrlProps(t: TFunction): AuthFieldProps {
   return {
     ...verbatimInput,

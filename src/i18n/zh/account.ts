@@ -1,4 +1,78 @@
 import type { account as english } from '../en/account';
 import type { ChineseTranslation } from '../types';
 
-export const account: ChineseTranslation<typeof english> = {};
+export const account: ChineseTranslation<typeof english> = {
+  dataCaption: '你的数据',
+  securityCaption: '安全',
+  export: {
+    archive: {
+      title: '导出全部数据',
+      message:
+        '一个 ZIP 文件，包含家里的图书、阅读记录、书评、摘录和你的生词，格式为 JSON 和 CSV。',
+      noFamilyMessage:
+        '一个 ZIP 文件，包含你在以往家庭中的阅读记录、书评、摘录和生词，格式为 JSON 和 CSV。',
+      note: '不包含 EPUB、音频和图片。',
+    },
+    words: {
+      title: '导出生词到 Anki',
+      message: '每个生词一张卡片，附带拼音、释义、例句和书名。',
+      note: '在 Anki 中选择“导入”，再选取这个文件。',
+      empty: '请先在阅读时保存生词',
+    },
+    confirm: '导出',
+    confirmUnsynced: '仍然导出',
+    unsyncedWarning_other: '有 {{count}} 项更改尚未同步，不会包含在文件中。',
+    diskFull: '设备空间不足，请清理后重试。',
+    shareFailed: '无法分享文件，请重试。',
+  },
+  password: {
+    title: '修改密码',
+    message: '这台设备会保持登录，你的其他设备会退出登录。',
+    currentLabel: '当前密码',
+    confirm: '保存新密码',
+    done: '密码已修改',
+  },
+  devices: {
+    title: '登录设备',
+    message: '你的账号已在这些设备上登录。',
+    currentCaption: '本机',
+    othersCaption: '其他设备',
+    footnote: '发现陌生设备？请让它退出登录，再修改密码。',
+    emptyTitle: '没有其他设备',
+    emptyMessage: '在其他手机或平板上登录后，会显示在这里。',
+    failedTitle: '无法加载设备',
+    unnamed: '未知设备',
+    signedIn: '登录时间：{{date}}',
+    lastUsed: '上次使用：{{date}}',
+    signOutLabel: '让 {{name}} 退出登录',
+    signOutTitle: '要让 {{name}} 退出登录吗？',
+    signOutMessage: '它下次联网时会退出登录。未同步的更改会保留在那台设备上，直到你重新登录。',
+    signedOut: '{{name}} 已退出登录',
+  },
+  deletion: {
+    action: '删除我的账号',
+    title: '要删除账号吗？',
+    message: '你的账号和阅读历史会被永久删除。如需留存，请先导出数据。',
+    transferMessage: '家庭需要一位管理员。请先选择由谁接手，再删除账号。',
+    familyWarning: '你是“{{family}}”中唯一的成人，因此整个家庭及其图书、文件和儿童档案也会被删除。',
+    familyCaption: '随家庭删除',
+    entriesCaption: '随账号删除',
+    counts: {
+      log_count: '阅读记录',
+      review_count: '书评',
+      excerpt_count: '摘录',
+      word_count: '生词',
+      share_count: '公开链接',
+      book_count: '图书',
+      file_count: 'EPUB 和音频文件',
+      child_count: '儿童档案',
+    },
+    booksStay: '你添加的图书和文件会保留在家庭书架上。',
+    continue: '继续',
+    passwordTitle: '请输入密码',
+    passwordMessage: '此操作无法撤销。这台设备上你的草稿、下载内容和未同步的更改也会被移除。',
+    confirm: '删除账号',
+    confirmWithFamily: '删除账号和家庭',
+    done: '你的账号已删除',
+  },
+};

@@ -40,7 +40,7 @@ export const errors: ChineseTranslation<typeof english> = {
     archive_bomb: '这本书解压后体积异常，未能添加。',
     checksum_mismatch: '文件在上传途中发生了变化，请重试。',
     no_longer_shared: '已停止分享',
-    email_not_configured: '此服务器无法发送邮件。请向服务器管理员索取恢复码。',
+    email_not_configured: '此服务器无法发送邮件。请向服务器管理员索取验证码。',
     sign_up_closed: '此服务器已关闭注册，请联系服务器管理员。',
     throttled: '尝试次数过多，请过几分钟再试。',
     server_error: '服务器出了问题，请重试。',

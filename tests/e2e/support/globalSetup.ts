@@ -4,6 +4,7 @@ import { projectDirectory } from '../../../dev/commands/paths';
 import { findFreePort, formatLoopbackUrl } from '../../../dev/commands/ports';
 import { runCommand, startHttpProcess, type Command } from '../../../dev/commands/processes';
 import { startTemporaryServer } from '../../../dev/commands/startTemporaryServer';
+import { mailDirectory } from './mailbox';
 import { runDirectory } from './runDirectory';
 
 const buildDirectory = path.join(runDirectory, 'preview');
@@ -20,7 +21,10 @@ function createViteCommand(args: string[], environment?: Record<string, string>)
 /** Starts the real server and a production build of the preview, and returns the teardown. */
 export default async function startTestServers(): Promise<() => Promise<void>> {
   await mkdir(runDirectory, { recursive: true });
-  const pendingServer = startTemporaryServer({ hasReferenceData: true });
+  const pendingServer = startTemporaryServer({
+    hasReferenceData: true,
+    environment: { EMAIL_URL: `filemail:///${mailDirectory}` },
+  });
   const pendingBuild = runCommand(createViteCommand(['build']));
   // Both must settle before either error is thrown, or the server would be left running.
   await Promise.allSettled([pendingServer, pendingBuild]);

@@ -27,3 +27,8 @@ body,
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: white !important;
 }
+
+/* As on a phone, an icon keeps its size in a crowded row. */
+svg {
+  flex-shrink: 0;
+}

@@ -32,7 +32,11 @@ export function LargeTitle({
             {eyebrow}
           </Text>
         )}
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={maxFontScales.fixed}>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          maxFontSizeMultiplier={actions ? maxFontScales.besideActions : maxFontScales.fixed}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

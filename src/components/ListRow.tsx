@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 interface ListRowProps {
@@ -39,11 +40,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
-        <View style={[styles.iconTile, isDestructive && styles.destructiveTile]}>
-          <Icon icon={icon} size="sm" color={isDestructive ? 'error' : 'accentText'} />
-        </View>
-      )}
+      {icon && <IconTile icon={icon} isDestructive={isDestructive} />}
       <View style={styles.texts}>
         <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
           {title}
@@ -80,7 +77,7 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
@@ -90,15 +87,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.track },
-  iconTile: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.tile,
-    backgroundColor: colors.track,
-  },
-  destructiveTile: { backgroundColor: colors.errorTonal },
   texts: { flex: 1, gap: spacing.xxs },
   value: { maxWidth: '45%' },
 }));

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { LargeTitle } from './LargeTitle';
+import { ScreenFooter } from './ScreenFooter';
 import { TopBar } from './TopBar';
 import { useSidePadding } from './useSidePadding';
 
@@ -152,20 +153,13 @@ export function ScreenFrame({
         />
       )}
       <View style={[styles.body, topInsetStyle]}>{children(layout)}</View>
-      {footer && <View style={[styles.footer, footerInsetStyle]}>{footer}</View>}
+      {footer && <ScreenFooter insetStyle={footerInsetStyle}>{footer}</ScreenFooter>}
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   body: { flex: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.border,
-    backgroundColor: colors.background,
-  },
 }));

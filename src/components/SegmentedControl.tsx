@@ -69,7 +69,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.input,
   },
-  target: { flex: 1, paddingVertical: spacing.xs },
+  // Each segment starts from its label's width, so that large text does not break inside a word.
+  target: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     minHeight: sizes.chip,

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
-import type { TextVariant } from '../theme/typography';
+import { maxFontScalesByVariant, type TextVariant } from '../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,6 +23,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScalesByVariant[variant]}
       {...textProps}
       style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
     />

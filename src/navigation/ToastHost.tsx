@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MINI_PLAYER_HEIGHT } from '../features/audio/MiniPlayer';
 import { useBookPlayer } from '../playback/hooks';
+import { useMaxFooterHeight } from '../state/footerHeightStore';
 import { dismissToast, useToastStore } from '../state/toastStore';
 import { createStyles } from '../theme/createStyles';
 import { sizes, spacing } from '../theme/tokens';
+import { maxFontScales } from '../theme/typography';
 import { Button } from '../components/Button';
 import { FadeInView } from '../components/FadeInView';
 import { Icon } from '../components/Icon';
@@ -26,6 +28,7 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const miniPlayerOffset = useBookPlayer() ? MINI_PLAYER_HEIGHT + spacing.sm : 0;
+  const footerHeight = useMaxFooterHeight();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -44,13 +47,18 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const isError = toast.tone === 'error';
-  const offsetStyle = { bottom: insets.bottom + sizes.tabBar + miniPlayerOffset + spacing.xxl };
+  const tabBarOffset = insets.bottom + sizes.tabBar + miniPlayerOffset + spacing.xxl;
+  const offsetStyle = { bottom: Math.max(tabBarOffset, footerHeight + spacing.md) };
 
   return (
     <View style={[styles.host, offsetStyle]}>
       <FadeInView role="status" style={styles.toast}>
         <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'error' : 'success'} />
-        <Text variant="fieldLabel" numberOfLines={3} style={styles.message}>
+        <Text
+          variant="fieldLabel"
+          maxFontSizeMultiplier={maxFontScales.title}
+          style={styles.message}
+        >
           {toast.message}
         </Text>
         {toast.onUndo && (

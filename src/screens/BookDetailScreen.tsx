@@ -79,7 +79,7 @@ export function BookDetailScreen({
       <ListScreen<TabRow>
         title={book.title}
         titleMode="custom"
-        backdrop={<BookBackdrop title={book.title} />}
+        backdrop={<BookBackdrop book={book} />}
         actions={
           canManageBook(member, book) && (
             <IconButton

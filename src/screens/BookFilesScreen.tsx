@@ -1,6 +1,6 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Book, Member } from '../api/types';
@@ -8,24 +8,25 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { InlineAlert } from '../components/InlineAlert';
 import { ListGroup } from '../components/ListGroup';
-import { Screen } from '../components/Screen';
+import { ListScreen } from '../components/ListScreen';
 import { Text } from '../components/Text';
 import { useSheet } from '../components/useSheet';
 import { findEpub, type StoredFile } from '../domain/bookFiles';
 import { listFileKinds } from '../domain/bookFormat';
 import { canManageBook } from '../domain/members';
-import { TRACK_KINDS } from '../domain/tracks';
+import { listBookTracks, TRACK_KINDS, type TrackKind } from '../domain/tracks';
 import { MissingBook } from '../features/books/MissingBook';
 import { BookFileRow } from '../features/files/BookFileRow';
 import { FileMenu } from '../features/files/FileMenu';
 import { RefusalAlert } from '../features/files/RefusalAlert';
-import { TrackGroup } from '../features/files/TrackGroup';
+import { TrackListItem, type TrackListEntry } from '../features/files/TrackListItem';
 import { UploadGroup } from '../features/files/UploadGroup';
 import { useAddFiles } from '../features/files/useAddFiles';
 import { ConfirmActionSheet } from '../features/sync/ConfirmActionSheet';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import type { RootScreenProps } from '../navigation/routes';
 import { useCurrentMember, useSnapshot } from '../sync/hooks';
+import { maxFontScales } from '../theme/typography';
 import { useUploads } from '../transfers/hooks';
 
 interface BookFilesProps {
@@ -39,6 +40,7 @@ function BookFiles({ book, member, onBack }: BookFilesProps): ReactElement {
   const { tables } = useSnapshot();
   const uploads = useUploads(book.id);
   const menu = useSheet<StoredFile>();
+  const [reorderingKind, setReorderingKind] = useState<TrackKind | null>(null);
   const canManage = canManageBook(member, book);
   const { pickFiles, isBusy, refusals, errorText, replaceSheet, replaceEpub } = useAddFiles(
     book,
@@ -47,6 +49,24 @@ function BookFiles({ book, member, onBack }: BookFilesProps): ReactElement {
   const epub = findEpub(tables.epub_files, book.id);
   const replacement = replaceSheet.value;
   const isEmpty = uploads.length === 0 && listFileKinds(book.id, tables).length === 0;
+  const trackEntries = TRACK_KINDS.flatMap((kind) => {
+    const tracks = listBookTracks(tables.audio_tracks, book.id, kind);
+    return tracks.map((track, index) => ({ track, index, trackCount: tracks.length }));
+  });
+
+  function renderTrack(entry: TrackListEntry): ReactElement {
+    const isReordering = reorderingKind === entry.track.kind;
+    return (
+      <TrackListItem
+        book={book}
+        member={member}
+        entry={entry}
+        isReordering={isReordering}
+        onToggleReordering={() => setReorderingKind(isReordering ? null : entry.track.kind)}
+        onOpenMenu={menu.open}
+      />
+    );
+  }
 
   const footer = (
     <>
@@ -56,7 +76,12 @@ function BookFiles({ book, member, onBack }: BookFilesProps): ReactElement {
         isBusy={isBusy}
         onPress={pickFiles}
       />
-      <Text variant="small" color="textSecondary" isCentered>
+      <Text
+        variant="small"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={maxFontScales.fixed}
+      >
         {t(canManage ? 'files.book.limits' : 'files.book.trackLimits')}
       </Text>
     </>
@@ -64,7 +89,17 @@ function BookFiles({ book, member, onBack }: BookFilesProps): ReactElement {
 
   return (
     <>
-      <Screen title={t('files.title')} subtitle={book.title} footer={footer} onBack={onBack}>
+      <ListScreen<TrackListEntry>
+        title={t('files.title')}
+        subtitle={book.title}
+        footer={footer}
+        onBack={onBack}
+        list={{
+          data: trackEntries,
+          keyExtractor: ({ track }) => track.id,
+          renderItem: ({ item }) => renderTrack(item),
+        }}
+      >
         <SyncBanner />
         <RefusalAlert refusals={refusals} />
         <InlineAlert message={errorText} />
@@ -81,10 +116,7 @@ function BookFiles({ book, member, onBack }: BookFilesProps): ReactElement {
             <BookFileRow file={epub} canEdit={canManage} onOpenMenu={menu.open} />
           </ListGroup>
         )}
-        {TRACK_KINDS.map((kind) => (
-          <TrackGroup key={kind} book={book} member={member} kind={kind} onOpenMenu={menu.open} />
-        ))}
-      </Screen>
+      </ListScreen>
       <FileMenu book={book} member={member} menu={menu} onReplaceEpub={pickFiles} />
       {replacement && (
         <ConfirmActionSheet

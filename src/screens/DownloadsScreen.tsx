@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
-import { ListGroup } from '../components/ListGroup';
-import { Screen } from '../components/Screen';
+import { ListGroupCell } from '../components/ListGroupCell';
+import { ListScreen } from '../components/ListScreen';
 import { useSheet } from '../components/useSheet';
 import { formatBytes } from '../domain/bookFiles';
 import { BookCover } from '../features/books/BookCover';
 import { DownloadButton } from '../features/files/DownloadButton';
+import { GroupHeader } from '../features/files/GroupHeader';
 import { StorageCard } from '../features/files/StorageCard';
 import { StoredFilesRow } from '../features/files/StoredFilesRow';
 import { UploadGroup } from '../features/files/UploadGroup';
@@ -33,13 +34,12 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
   }
 
   function renderGroup(group: DownloadedGroup): ReactElement {
-    const { key, book, kind, files } = group;
+    const { book, kind, files } = group;
     const { status, receivedBytes } = summarizeDownloads(files, downloads);
     const kindName = t(`files.kinds.${kind}`);
     const name = `${book.title} (${kindName})`;
     return (
       <StoredFilesRow
-        key={key}
         files={files}
         title={book.title}
         prefix={kindName}
@@ -63,19 +63,32 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
 
   return (
     <>
-      <Screen title={t('files.downloads.title')} onBack={() => navigation.goBack()}>
+      <ListScreen<DownloadedGroup>
+        title={t('files.downloads.title')}
+        onBack={() => navigation.goBack()}
+        list={{
+          data: groups,
+          keyExtractor: ({ key }) => key,
+          renderItem: ({ item, index }) => (
+            <>
+              {index === 0 && <GroupHeader caption={t('files.downloads.books')} />}
+              <ListGroupCell isFirst={index === 0} isLast={index === groups.length - 1}>
+                {renderGroup(item)}
+              </ListGroupCell>
+            </>
+          ),
+        }}
+      >
         <StorageCard usedBytes={usedBytes} />
         <UploadGroup />
-        {groups.length > 0 ? (
-          <ListGroup caption={t('files.downloads.books')}>{groups.map(renderGroup)}</ListGroup>
-        ) : (
+        {groups.length === 0 && (
           <EmptyState
             icon={Download}
             title={t('files.downloads.emptyTitle')}
             message={t('files.downloads.emptyMessage')}
           />
         )}
-      </Screen>
+      </ListScreen>
       {target && (
         <ConfirmActionSheet
           {...removeSheet.sheetProps}

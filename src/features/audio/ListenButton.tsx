@@ -8,13 +8,11 @@ import type { Book } from '../../api/types';
 import { Button } from '../../components/Button';
 import { getRowsForBook } from '../../domain/tables';
 import { useSnapshot } from '../../sync/hooks';
-import { createStyles } from '../../theme/createStyles';
 import { useOpenPlayer } from './useOpenPlayer';
 
 /** Plays the book, or offers to record a narration of a book that has no tracks. */
 export function ListenButton({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const openPlayer = useOpenPlayer();
   const hasTracks = getRowsForBook(useSnapshot().tables.audio_tracks, book.id).length > 0;
@@ -30,9 +28,6 @@ export function ListenButton({ book }: { book: Book }): ReactElement {
           ? openPlayer(book.id)
           : navigation.navigate('RecordNarration', { bookId: book.id })
       }
-      style={styles.button}
     />
   );
 }
-
-const useStyles = createStyles(() => ({ button: { flex: 1 } }));

@@ -60,7 +60,7 @@ export function PlayerView({ book, player }: { book: Book; player: BookPlayer })
   return (
     <View style={styles.screen}>
       <View aria-hidden style={styles.backdrop}>
-        <BookBackdrop title={book.title} />
+        <BookBackdrop book={book} />
       </View>
       <View style={[styles.bar, barInsets]}>
         <IconButton

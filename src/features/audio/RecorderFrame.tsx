@@ -36,7 +36,7 @@ export function RecorderFrame({
     <Screen
       title={t('audio.recorder.title')}
       titleMode="bar"
-      backdrop={<BookBackdrop title={book.title} />}
+      backdrop={<BookBackdrop book={book} />}
       footer={footer}
       onBack={() => navigation.goBack()}
     >

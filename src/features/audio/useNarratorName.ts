@@ -7,5 +7,6 @@ import { useSnapshot } from '../../sync/hooks';
 export function useNarratorName(): (track: AudioTrack) => string {
   const { t } = useTranslation();
   const { members } = useSnapshot().tables;
-  return (track) => members.get(track.added_by_id)?.display_name ?? t('audio.player.formerMember');
+  // The `display_name` of a deleted account is empty.
+  return (track) => members.get(track.added_by_id)?.display_name || t('audio.player.formerMember');
 }

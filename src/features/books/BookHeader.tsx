@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Book } from '../../api/types';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useContentWidth } from '../../components/useSidePadding';
 import { getBookFormats } from '../../domain/bookFormat';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -22,6 +23,7 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatList } = useFormatters();
+  const isLargeText = useIsLargeText();
   const coverWidth = Math.min(MAX_COVER_WIDTH, Math.round(useContentWidth() / 3));
   const { tables } = useSnapshot();
   const adder = tables.members.get(book.added_by_id);
@@ -35,9 +37,9 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
 
   return (
     <>
-      <View style={styles.header}>
+      <View style={[styles.header, !isLargeText && styles.sideBySide]}>
         <BookCover bookId={book.id} title={book.title} width={coverWidth} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, !isLargeText && styles.besideCover]}>
           <View style={styles.pills}>
             {getBookFormats(book, tables).map((format) => (
               <Pill key={format} label={t(`books.formats.${format}`)} />
@@ -72,8 +74,10 @@ export function BookHeader({ book }: { book: Book }): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
-  texts: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  header: { gap: spacing.lg, marginBottom: spacing.xs },
+  sideBySide: { flexDirection: 'row' },
+  texts: { gap: spacing.xs },
+  besideCover: { flex: 1, justifyContent: 'flex-end' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xxs },
   fact: { flexShrink: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: spacing.xxs },

@@ -14,6 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { findEpub } from '../../domain/bookFiles';
 import { useSnapshot } from '../../sync/hooks';
 import { createStyles } from '../../theme/createStyles';
+import { maxFontScales } from '../../theme/typography';
 import { BookCover } from './BookCover';
 
 interface ContinueReadingCardProps {
@@ -47,10 +48,15 @@ export function ContinueReadingCard({
       >
         <BookCover bookId={book.id} title={book.title} width={40} />
         <View style={styles.texts}>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.title}
+          >
             {caption}
           </Text>
-          <Text variant="cardTitle" numberOfLines={1}>
+          <Text variant="cardTitle" numberOfLines={2}>
             {book.title}
           </Text>
           <View style={styles.progressRow}>

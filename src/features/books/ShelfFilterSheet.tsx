@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Chip } from '../../components/Chip';
 import { ListGroup } from '../../components/ListGroup';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
@@ -53,7 +54,7 @@ export function ShelfFilterSheet({
   }
 
   const footer = (
-    <View style={styles.footer}>
+    <ButtonRow>
       <Button
         variant="raised"
         label={t('books.filter.reset')}
@@ -62,9 +63,8 @@ export function ShelfFilterSheet({
       <Button
         label={t('books.filter.show', { count: shelf.books.length })}
         onPress={sheetProps.onClose}
-        style={styles.showButton}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -123,6 +123,4 @@ export function ShelfFilterSheet({
 const useStyles = createStyles(({ spacing }) => ({
   group: { gap: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  showButton: { flex: 1 },
 }));

@@ -17,10 +17,14 @@ import { useUploads } from '../../transfers/hooks';
 import { DownloadButton } from './DownloadButton';
 import { FILE_ICONS } from './fileIcons';
 import { GroupHeader } from './GroupHeader';
+import { RecordNarrationRow } from './RecordNarrationRow';
 import { StoredFilesRow } from './StoredFilesRow';
 import { UploadSummaryRow } from './UploadSummaryRow';
 
-/** One row for each kind of file that the book has, and one for its uploads. */
+/**
+ * One row for each kind of file that the book has, and one for its uploads. A book with tracks also
+ * offers recording here, since its Record button has become Listen.
+ */
 export function BookFilesCard({ book }: { book: Book }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,6 +32,7 @@ export function BookFilesCard({ book }: { book: Book }): ReactElement | null {
   const member = useCurrentMember();
   const uploads = useUploads(book.id);
   const kinds = listFileKinds(book.id, tables);
+  const hasTracks = kinds.some((kind) => kind !== 'epub');
   const canManage = member !== undefined && canManageBook(member, book);
   const openFiles = (): void => navigation.navigate('BookFiles', { bookId: book.id });
 
@@ -76,6 +81,7 @@ export function BookFilesCard({ book }: { book: Book }): ReactElement | null {
           );
         })}
         {uploads.length > 0 && <UploadSummaryRow uploads={uploads} onOpen={openFiles} />}
+        {hasTracks && <RecordNarrationRow bookId={book.id} />}
       </ListGroup>
     </View>
   );

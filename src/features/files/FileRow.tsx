@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/createStyles';
 
@@ -33,11 +33,7 @@ export function FileRow({
     <View testID="file-row" style={styles.container}>
       <View style={styles.row}>
         {leading}
-        {icon && (
-          <View style={styles.iconTile}>
-            <Icon icon={icon} size="sm" color="accentText" />
-          </View>
-        )}
+        {icon && <IconTile icon={icon} />}
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={2}>
             {title}
@@ -51,21 +47,13 @@ export function FileRow({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   container: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: 10 },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-  },
-  iconTile: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.tile,
-    backgroundColor: colors.track,
   },
   texts: { flex: 1, gap: spacing.xxs },
   details: {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Book, ReadingState } from '../../api/types';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { useSheet } from '../../components/useSheet';
 import { findEpub } from '../../domain/bookFiles';
 import { useSnapshot } from '../../sync/hooks';
@@ -24,7 +25,7 @@ export function BookActions({ book, state }: { book: Book; state: ReadingState }
   const hasEpub = findEpub(useSnapshot().tables.epub_files, book.id) !== undefined;
 
   const buttons = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <ListenButton book={book} />
       <Button
         variant={hasEpub ? 'raised' : 'accent'}
@@ -32,9 +33,8 @@ export function BookActions({ book, state }: { book: Book; state: ReadingState }
         icon={Timer}
         label={t('reading.session.title')}
         onPress={() => logSheet.open(true)}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -58,6 +58,4 @@ export function BookActions({ book, state }: { book: Book; state: ReadingState }
 
 const useStyles = createStyles(({ spacing }) => ({
   actions: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { InlineAlert } from '../../components/InlineAlert';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
@@ -42,14 +43,13 @@ export function FailedWriteActions({ write, style }: FailedWriteActionsProps): R
       <Text variant="small" color="error">
         {retryErrorText ?? describeFailure(t, write.failure)}
       </Text>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="raised"
           size="small"
           icon={RotateCw}
           label={t('common.retry')}
           onPress={() => retry.mutate(write)}
-          style={styles.button}
         />
         <Button
           variant="raised"
@@ -57,9 +57,8 @@ export function FailedWriteActions({ write, style }: FailedWriteActionsProps): R
           icon={Trash2}
           label={t('sync.discard.action')}
           onPress={() => discardSheet.open(true)}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
       {discardSheet.value && (
         <ConfirmActionSheet
           {...discardSheet.sheetProps}
@@ -83,6 +82,4 @@ export function FailedWriteActions({ write, style }: FailedWriteActionsProps): R
 
 const useStyles = createStyles(({ spacing }) => ({
   container: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 }));

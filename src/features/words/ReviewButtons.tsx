@@ -2,15 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { VocabWord } from '../../api/types';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { InlineAlert } from '../../components/InlineAlert';
 import type { ReviewResult } from '../../domain/savedWords';
 import { reviewWord } from '../../sync/actions/wordActions';
 import { useWriteContext } from '../../sync/hooks';
-import { createStyles } from '../../theme/createStyles';
 import { useErrorText } from '../sync/useErrorText';
 
 interface ReviewButtonsProps {
@@ -21,7 +20,6 @@ interface ReviewButtonsProps {
 
 /** Records one review of `word` for each press. */
 export function ReviewButtons({ word, labels, onReviewed }: ReviewButtonsProps): ReactElement {
-  const styles = useStyles();
   const context = useWriteContext();
   const review = useMutation({
     mutationFn: (result: ReviewResult) => reviewWord(context, word, result),
@@ -36,26 +34,15 @@ export function ReviewButtons({ word, labels, onReviewed }: ReviewButtonsProps):
   return (
     <>
       <InlineAlert message={errorText} />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="raised"
           icon={RotateCcw}
           label={labels.again}
           onPress={() => recordReview('again')}
-          style={styles.button}
         />
-        <Button
-          icon={Check}
-          label={labels.known}
-          onPress={() => recordReview('known')}
-          style={styles.button}
-        />
-      </View>
+        <Button icon={Check} label={labels.known} onPress={() => recordReview('known')} />
+      </ButtonRow>
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
-}));

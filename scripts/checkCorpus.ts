@@ -1,10 +1,11 @@
 import path from 'node:path';
 import { checkCatalog } from './corpus/checkCatalog';
 import { checkEpubRendering } from './corpus/checkEpubRendering';
+import { checkImports } from './corpus/checkImports';
 import { checkUploads } from './corpus/checkUploads';
 
 /** Each resolves with one message per file that differs from the corpus's `MANIFEST.tsv`. */
-const CHECKS = { checkUploads, checkCatalog, checkEpubRendering };
+const CHECKS = { checkUploads, checkCatalog, checkImports, checkEpubRendering };
 
 async function checkCorpus(corpusDirectory: string | undefined): Promise<void> {
   if (!corpusDirectory) {

@@ -25,6 +25,7 @@ export function FormatCard({ year }: { year: ReadingYear }): ReactElement {
   const styles = useStyles();
   const { formatMinutes } = useFormatters();
   const segments = FORMATS.map(({ source, color }) => ({
+    source,
     fraction: year.minutesBySource[source] / year.minutes,
     color,
   }));
@@ -38,19 +39,20 @@ export function FormatCard({ year }: { year: ReadingYear }): ReactElement {
           </View>
         </Ring>
         <View style={styles.legend}>
-          {FORMATS.map(({ source, color }) => {
+          {segments.map(({ source, fraction, color }) => {
             const label = t(`growth.formats.sources.${source}`);
             const duration = formatMinutes(year.minutesBySource[source]);
             const colorStyle = { backgroundColor: color };
             return (
               <View key={source} accessible aria-label={`${label}: ${duration}`} style={styles.row}>
                 <View style={[styles.swatch, colorStyle]} />
-                <Text variant="label" style={styles.label}>
-                  {label}
-                </Text>
-                <Text variant="mono" color="textSecondary">
-                  {duration}
-                </Text>
+                <View style={styles.texts}>
+                  <Text variant="label">{label}</Text>
+                  <Text variant="mono" color="textSecondary">
+                    {duration}
+                  </Text>
+                </View>
+                <Text variant="mono">{Math.round(fraction * 100)}%</Text>
               </View>
             );
           })}
@@ -62,8 +64,8 @@ export function FormatCard({ year }: { year: ReadingYear }): ReactElement {
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  legend: { flex: 1, gap: 10 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  legend: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: 8, height: 8, borderRadius: radii.round },
-  label: { flexGrow: 1 },
+  texts: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,10 +30,7 @@ export function MonthlyChart({ completions, today }: MonthlyChartProps): ReactEl
   const [pageIndex, setPageIndex] = useState(0);
   const lastMonth = addMonths(today, -pageIndex * CHART_MONTH_COUNT);
   const firstMonth = addMonths(lastMonth, 1 - CHART_MONTH_COUNT);
-  const months = useMemo(
-    () => calculateMonthTotals(completions, lastMonth, CHART_MONTH_COUNT),
-    [completions, lastMonth],
-  );
+  const months = calculateMonthTotals(completions, lastMonth, CHART_MONTH_COUNT);
   const hasEarlierPage = completions.some(({ date }) => date < firstMonth);
 
   if (completions.length === 0) {

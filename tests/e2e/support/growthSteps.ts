@@ -60,5 +60,8 @@ export async function createReadingFamily(api: TestApi): Promise<ApiMember> {
   await api.setStatus(ben, heidiId, { status: 'finished' });
   await api.setStatus(anna, wizardId, { status: 'finished', date: getLocalDate(40) });
   await api.setStatus(anna, heidiId, { status: 'finished', date: getLocalDate(220) });
+  await api.saveWord(anna, heidiId, { headword: 'pasture' });
+  const wordId = await api.saveWord(anna, journeyId, { headword: '神仙' });
+  await api.createWordReview(anna, wordId, { result: 'known' });
   return anna;
 }

@@ -8,6 +8,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export type ButtonVariant = 'accent' | 'raised' | 'destructive' | 'link';
 
@@ -17,6 +18,7 @@ interface ButtonProps {
   onPress: () => unknown;
   variant?: ButtonVariant;
   size?: 'small' | 'medium' | 'large';
+  /** Omitted at large text sizes, where the label needs the width. */
   icon?: LucideIcon;
   /** Replaces the icon with a spinner and ignores presses. */
   isBusy?: boolean;
@@ -46,6 +48,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const labelColor = labelColors[variant];
+  const isLargeText = useIsLargeText();
   const isSmall = size === 'small';
 
   return (
@@ -57,7 +60,9 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} />}
-      {!isBusy && icon && <Icon icon={icon} size={isSmall ? 'sm' : 'md'} color={labelColor} />}
+      {!isBusy && !isLargeText && icon && (
+        <Icon icon={icon} size={isSmall ? 'sm' : 'md'} color={labelColor} />
+      )}
       <Text
         variant={isSmall ? 'fieldLabel' : 'button'}
         color={labelColor}

@@ -35,7 +35,7 @@ export function FileRow({
         {leading}
         {icon && <IconTile icon={icon} />}
         <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={3}>
             {title}
           </Text>
           <View style={styles.details}>{details}</View>

@@ -51,11 +51,12 @@ export function DraftNotice({ draft }: { draft: FormDraft }): ReactElement {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.track,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
 }));

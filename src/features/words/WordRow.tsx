@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListGroupCell } from '../../components/ListGroupCell';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -42,7 +43,7 @@ export function WordRow({
     : t('words.noDefinition');
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <ListGroupCell isFirst={isFirst} isLast={isLast}>
       <Touchable onPress={onPress} style={styles.content}>
         <View style={styles.line}>
           <Text variant="detailTitle" numberOfLines={1} style={styles.headword}>
@@ -55,7 +56,7 @@ export function WordRow({
         <GlossText color={word.definition ? 'text' : 'textSecondary'} numberOfLines={1}>
           {getMainMeaning(word) || placeholder}
         </GlossText>
-        <View style={styles.line}>
+        <View style={styles.source}>
           <Text variant="small" color="textSecondary" numberOfLines={1} style={styles.book}>
             {bookLabel}
           </Text>
@@ -65,27 +66,16 @@ export function WordRow({
         </View>
       </Touchable>
       {write?.status === 'failed' && <FailedWriteActions write={write} style={styles.failure} />}
-    </View>
+    </ListGroupCell>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  row: {
-    borderWidth: sizes.border,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: sizes.border,
-    borderTopLeftRadius: radii.group,
-    borderTopRightRadius: radii.group,
-  },
-  last: { borderBottomLeftRadius: radii.group, borderBottomRightRadius: radii.group },
+const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.xxs, paddingHorizontal: 14, paddingVertical: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   headword: { flex: 1, fontSize: 20, lineHeight: 28 },
   pinyin: { fontSize: 15, letterSpacing: 0 },
-  book: { flex: 1 },
+  source: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  book: { flexGrow: 1, flexBasis: '40%' },
   failure: { paddingHorizontal: 14, paddingBottom: spacing.md },
 }));

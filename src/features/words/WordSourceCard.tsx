@@ -64,6 +64,6 @@ export function WordSourceCard({ word }: { word: VocabWord }): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.sm },
   sentence: { fontSize: 17, lineHeight: 27 },
-  bookRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  title: { flex: 1 },
+  bookRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  title: { flexGrow: 1, flexBasis: '40%' },
 }));

@@ -4,7 +4,9 @@ import { outputDirectory } from '../../../dev/commands/paths';
 import type { Login } from '../../../dev/demo/apiActions';
 import { auth as english } from '../../../src/i18n/en/auth';
 import { auth as chinese } from '../../../src/i18n/zh/auth';
+import { findAccessibilityViolations } from './accessibilityAudit';
 import { overrideNavigatorOnline, setNavigatorOnline } from './navigatorOnline';
+import { emulateTextScale } from './textScale';
 
 const viewportHeight = 844;
 const safeAreaInsets = { top: 47, bottom: 34 };
@@ -18,6 +20,19 @@ export interface DeviceOptions {
   /** An IANA name. Defaults to this process's time zone. */
   timeZone?: string;
   width?: number;
+  /** The system's text size: 2 is 200%. */
+  textScale?: number;
+}
+
+/** Returns `dark-en-390`, or `dark-en-390-text2` with a `textScale` other than 1. */
+export function formatVariantName({
+  colorScheme,
+  locale,
+  width,
+  textScale,
+}: Required<Omit<DeviceOptions, 'timeZone'>>): string {
+  const name = `${colorScheme}-${new Intl.Locale(locale).language}-${width}`;
+  return textScale === 1 ? name : `${name}-text${textScale}`;
 }
 
 function matchEither(englishText: string, chineseText: string): RegExp {
@@ -51,7 +66,13 @@ export class TestDevice {
   static async open(
     browser: Browser,
     previewUrl: string,
-    { colorScheme = 'light', locale = 'en-US', timeZone, width = 390 }: DeviceOptions,
+    {
+      colorScheme = 'light',
+      locale = 'en-US',
+      timeZone,
+      width = 390,
+      textScale = 1,
+    }: DeviceOptions,
   ): Promise<TestDevice> {
     const context = await browser.newContext({
       colorScheme,
@@ -62,11 +83,16 @@ export class TestDevice {
     });
     const page = await context.newPage();
     await overrideNavigatorOnline(page);
+    if (textScale !== 1) {
+      await emulateTextScale(page, textScale);
+    }
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 
-    const { language } = new Intl.Locale(locale);
-    const device = new TestDevice(page, `${colorScheme}-${language}-${width}`);
+    const device = new TestDevice(
+      page,
+      formatVariantName({ colorScheme, locale, width, textScale }),
+    );
     await page.goto(previewUrl);
     return device;
   }
@@ -128,12 +154,14 @@ export class TestDevice {
     });
   }
 
-  /** Writes `output/screenshots/<name>-<scheme>-<language>-<width>.png`. */
+  /** Writes `output/screenshots/<name>-<variant>.png`. An accessibility violation fails the test. */
   async saveScreenshot(name: string): Promise<void> {
     await this.page.waitForTimeout(transitionDurationMs);
     await this.page.screenshot({
       path: path.join(outputDirectory, 'screenshots', `${name}-${this.variantName}.png`),
     });
+    const violations = await findAccessibilityViolations(this.page);
+    expect.soft(violations, `accessibility violations in ${name}`).toEqual([]);
   }
 
   async close(): Promise<void> {

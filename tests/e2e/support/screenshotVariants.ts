@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { DeviceOptions } from './TestDevice';
+import { formatVariantName, type DeviceOptions } from './TestDevice';
 
 const localesByLanguage = { en: 'en-US', zh: 'zh-CN' };
 
@@ -21,16 +21,16 @@ function readList<Item>(variableName: string, defaultList: string, item: z.ZodTy
 const colorSchemes = readList('SCREENSHOT_SCHEMES', 'light,dark', z.enum(['light', 'dark']));
 const languages = readList('SCREENSHOT_LANGUAGES', 'en', z.enum(['en', 'zh']));
 const widths = readList('SCREENSHOT_WIDTHS', '390', z.coerce.number().int().positive());
+const textScales = readList('SCREENSHOT_TEXT_SCALES', '1', z.coerce.number().min(1));
 
 /** Every combination of the chosen values. Pass one to `openDevice`. */
 export const screenshotVariants: ScreenshotVariant[] = colorSchemes.flatMap((colorScheme) =>
   languages.flatMap((language) =>
-    widths.map((width) => ({
-      name: `${colorScheme}-${language}-${width}`,
-      colorScheme,
-      language,
-      locale: localesByLanguage[language],
-      width,
-    })),
+    widths.flatMap((width) =>
+      textScales.map((textScale) => {
+        const options = { colorScheme, locale: localesByLanguage[language], width, textScale };
+        return { ...options, language, name: formatVariantName(options) };
+      }),
+    ),
   ),
 );

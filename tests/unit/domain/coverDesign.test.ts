@@ -1,16 +1,6 @@
 import { COVER_MOTIFS, getCoverDesign } from '../../../src/domain/coverDesign';
-import { coverPalettes } from '../../../src/theme/coverPalette';
-
-/** The WCAG contrast ratio of white text on `color`. */
-function calculateWhiteContrast(color: string) {
-  const luminance = [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
-    const channel = parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return (
-      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
-    );
-  }, 0);
-  return 1.05 / (luminance + 0.05);
-}
+import { coverColors, coverPalettes } from '../../../src/theme/coverPalette';
+import { calculateContrastRatio } from '../../support/contrast';
 
 test('case and outer spaces do not change a cover', () => {
   expect(getCoverDesign(' MATILDA ', coverPalettes)).toEqual(
@@ -29,6 +19,6 @@ test('similar titles use every palette and motif', () => {
 test.each(coverPalettes.flatMap(({ top, bottom }) => [top, bottom]))(
   'a white title on %s has a contrast of 4.5',
   (color) => {
-    expect(calculateWhiteContrast(color)).toBeGreaterThanOrEqual(4.5);
+    expect(calculateContrastRatio(coverColors.title, color)).toBeGreaterThanOrEqual(4.5);
   },
 );

@@ -78,8 +78,8 @@ export function MonthlyChart({ completions, today }: MonthlyChartProps): ReactEl
           />
           <Text variant="small" color="textSecondary" isCentered style={styles.period}>
             {t('growth.dateRange', {
-              start: formatCalendarDate(firstMonth, 'monthAndYear'),
-              end: formatCalendarDate(lastMonth, 'monthAndYear'),
+              start: formatCalendarDate(firstMonth, 'shortMonthAndYear'),
+              end: formatCalendarDate(lastMonth, 'shortMonthAndYear'),
             })}
           </Text>
           <IconButton

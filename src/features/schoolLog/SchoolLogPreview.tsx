@@ -92,13 +92,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderTopRightRadius: radii.group,
   },
   heading: { gap: spacing.xxs },
-  totals: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  total: { minWidth: sizes.touchTarget },
+  totals: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  total: { flexShrink: 1, minWidth: 52 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   texts: { flex: 1, gap: spacing.xxs },
   footer: {

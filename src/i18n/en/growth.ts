@@ -28,7 +28,12 @@ export const growth = {
     week_other: 'Week of {{date}}: {{count}} minutes',
   },
   // Patterns for moment.
-  dateFormats: { month: 'MMM', monthAndYear: 'MMMM YYYY', weekday: 'ddd, MMM D' },
+  dateFormats: {
+    month: 'MMM',
+    monthAndYear: 'MMMM YYYY',
+    shortMonthAndYear: 'MMM YYYY',
+    weekday: 'ddd, MMM D',
+  },
   dateRange: '{{start}} – {{end}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',

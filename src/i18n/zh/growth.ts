@@ -26,7 +26,12 @@ export const growth: ChineseTranslation<typeof english> = {
     decrease: '比上周 −{{minutes}} 分钟',
     week_other: '{{date}}起的一周：{{count}} 分钟',
   },
-  dateFormats: { month: 'M月', monthAndYear: 'YYYY年M月', weekday: 'M月D日 ddd' },
+  dateFormats: {
+    month: 'M月',
+    monthAndYear: 'YYYY年M月',
+    shortMonthAndYear: 'YYYY年M月',
+    weekday: 'M月D日 ddd',
+  },
   dateRange: '{{start}} 至 {{end}}',
   dayCount_other: '{{count}} 天',
   removedBook: '书已移除',

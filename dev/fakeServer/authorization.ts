@@ -1,5 +1,6 @@
 import type { Context } from 'hono';
 import type { Member } from '../../src/api/types';
+import { canActFor } from '../../src/domain/members';
 import { RequestError } from './errors';
 import {
   findMembership,
@@ -7,14 +8,27 @@ import {
   type ServerState,
   type StoredAccount,
 } from './serverState';
+import type { StoredSession } from './SessionStore';
+
+export function findCallerSession(state: ServerState, context: Context): StoredSession | undefined {
+  const accessToken = context.req.header('Authorization')?.replace(/^Bearer /, '');
+  return state.sessions.findSession(accessToken ?? '');
+}
 
 export function getAccount(state: ServerState, context: Context): StoredAccount {
-  const accessToken = context.req.header('Authorization')?.replace(/^Bearer /, '');
-  const accountId = accessToken && state.sessions.findAccountId(accessToken);
+  const accountId = findCallerSession(state, context)?.accountId;
   const account = accountId && state.accountsById.get(accountId);
   if (!account) {
     throw new RequestError('not_authenticated', 'The access token is missing, expired or revoked');
   }
+  return account;
+}
+
+/** Like `getAccount`, but refuses a child's device. */
+export function getAdultAccount(state: ServerState, context: Context): StoredAccount {
+  const account = getAccount(state, context);
+  const membership = findMembership(state, account);
+  if (membership) authorizeAdult(membership);
   return account;
 }
 
@@ -33,9 +47,22 @@ export function authorizeOwner({ member }: Membership): void {
   }
 }
 
+export function authorizeGuardian({ member }: Membership): void {
+  if (!member.is_guardian) {
+    throw new RequestError('forbidden', `Member ${member.id} is not a guardian`);
+  }
+}
+
+/** Throws if the caller is a child's device. */
+export function authorizeAdult({ member }: Membership): void {
+  if (member.is_child) {
+    throw new RequestError('forbidden', `Member ${member.id} is a child profile`);
+  }
+}
+
 /** Throws unless the caller may act for the member `memberId`. */
 export function authorizeMember({ store, member }: Membership, memberId: string): void {
-  if (store.getRow('members', memberId).id !== member.id) {
+  if (!canActFor(member, store.getRow('members', memberId))) {
     throw new RequestError('forbidden', `Member ${member.id} may not act for ${memberId}`);
   }
 }

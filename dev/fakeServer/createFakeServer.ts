@@ -1,16 +1,25 @@
 import { Hono } from 'hono';
 import type { Clock } from '../../src/device/types';
 import { RequestError } from './errors';
+import { createAccountManagementRoutes } from './routes/account';
 import { createAccountRoutes } from './routes/accounts';
 import { createBookRoutes } from './routes/books';
 import { createCatalogRoutes } from './routes/catalog';
+import { createChildRoutes } from './routes/children';
 import { createDictionaryRoutes } from './routes/dictionary';
+import { createExportRoutes } from './routes/export';
 import { createFamilyRoutes } from './routes/families';
 import { createFileRoutes } from './routes/files';
 import { createImageRoutes } from './routes/images';
+import { createImportRoutes } from './routes/imports';
 import { createMemberRoutes } from './routes/members';
 import { createPositionRoutes } from './routes/positions';
 import { createReadingRoutes } from './routes/reading';
+import {
+  createRecoveryRoutes,
+  printRecoveryCode,
+  type RecoveryCodeSender,
+} from './routes/recovery';
 import { createReviewRoutes } from './routes/reviews';
 import { createShareRoutes } from './routes/shares';
 import { createSyncRoutes } from './routes/sync';
@@ -38,6 +47,8 @@ export interface FakeServerOptions {
   clock?: Clock;
   /** The maximum number of rows and tombstones in one sync page. */
   pageSize?: number;
+  /** Stands in for e-mail. Defaults to the console; null is a server without SMTP. */
+  sendRecoveryCode?: RecoveryCodeSender | null;
 }
 
 export interface FakeServer {
@@ -46,12 +57,16 @@ export interface FakeServer {
   setMode(mode: FakeServerMode, slowDelayMs?: number): void;
 }
 
-function createApp(state: ServerState): Hono {
+function createApp(state: ServerState, sendRecoveryCode: RecoveryCodeSender | null): Hono {
   return new Hono()
     .get('/health', (context) => context.body(null, 204))
     .route('/', createAccountRoutes(state))
+    .route('/', createAccountManagementRoutes(state))
+    .route('/', createRecoveryRoutes(state, sendRecoveryCode))
+    .route('/', createExportRoutes(state))
     .route('/', createFamilyRoutes(state))
     .route('/', createMemberRoutes(state))
+    .route('/', createChildRoutes(state))
     .route('/', createBookRoutes(state))
     .route('/', createReadingRoutes(state))
     .route('/', createPositionRoutes(state))
@@ -62,6 +77,7 @@ function createApp(state: ServerState): Hono {
     .route('/', createShareRoutes(state))
     .route('/', createWordRoutes(state))
     .route('/', createCatalogRoutes(state))
+    .route('/', createImportRoutes(state))
     .route('/', createSyncRoutes(state))
     .notFound(() => new RequestError('not_found', 'No route matches the path').toResponse())
     .onError((error) => {
@@ -93,14 +109,16 @@ function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> 
 export function createFakeServer({
   clock = { getNow: () => new Date() },
   pageSize = 5000,
+  sendRecoveryCode = printRecoveryCode,
 }: FakeServerOptions = {}): FakeServer {
-  const app = createApp({
+  const state: ServerState = {
     clock,
     pageSize,
     accountsById: new Map(),
     sessions: new SessionStore(clock),
     families: new Set(),
-  });
+  };
+  const app = createApp(state, sendRecoveryCode);
   let behavior = { mode: 'normal' as FakeServerMode, slowDelayMs: defaultSlowDelayMs };
 
   return {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Account, Member } from '../../src/api/types';
 import type { Clock } from '../../src/device/types';
+import { canActFor } from '../../src/domain/members';
 import { createValidationError } from './errors';
 import type { FamilyStore } from './FamilyStore';
 import type { SessionStore } from './SessionStore';
@@ -9,6 +11,7 @@ export interface StoredAccount {
   email: string;
   password: string;
   displayName: string;
+  recoveryCodes?: { code: string; expiresAtMs: number }[];
 }
 
 export interface ServerState {
@@ -24,6 +27,21 @@ export interface Membership {
   member: Member;
 }
 
+export function createMember(displayName: string, now: Date): Member {
+  return {
+    id: randomUUID(),
+    display_name: displayName,
+    role: 'member',
+    is_guardian: false,
+    is_child: false,
+    is_active: true,
+    interests: [],
+    weekly_goal_minutes: null,
+    avatar_id: null,
+    joined_at: now.toISOString(),
+  };
+}
+
 export function findMembership(state: ServerState, account: StoredAccount): Membership | undefined {
   for (const store of state.families) {
     const member = store.findAccountMember(account.id);
@@ -35,17 +53,19 @@ export function findMembership(state: ServerState, account: StoredAccount): Memb
 }
 
 export function serializeAccount(state: ServerState, account: StoredAccount): Account {
+  const member = findMembership(state, account)?.member;
   return {
     id: account.id,
     email: account.email,
     display_name: account.displayName,
-    member_id: findMembership(state, account)?.member.id ?? null,
+    member_id: member?.id ?? null,
+    is_child_device: member?.is_child ?? false,
   };
 }
 
 /**
  * Whether the member has created the row `id` before, even if it has since been deleted. Throws if
- * `id` identifies a row of another member or family.
+ * `id` identifies a row of a member that the caller may not act for.
  */
 export function isRepeatedCreate(
   state: ServerState,
@@ -58,7 +78,8 @@ export function isRepeatedCreate(
     return store.hasTombstone(table, id);
   }
   const creatorId = 'added_by_id' in row ? row.added_by_id : row.member_id;
-  if (creatorId !== member.id) {
+  const creator = store.findRow('members', creatorId);
+  if (!creator || !canActFor(member, creator)) {
     throw createValidationError({ id: 'invalid' });
   }
   return true;

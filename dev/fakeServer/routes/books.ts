@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 import type { Book } from '../../../src/api/types';
 import { createBook, updateBook } from '../../../src/domain/bookMutations';
-import { canManageBook } from '../../../src/domain/members';
+import { isOwnerOrAdder } from '../../../src/domain/members';
 import type { BookTableName } from '../../../src/domain/tables';
 import type { TablesDraft } from '../../../src/domain/TablesDraft';
 import {
@@ -12,7 +12,7 @@ import {
   pageCountSchema,
   titleSchema,
 } from '../../../src/domain/validation';
-import { authorizeMember, getCaller } from '../authorization';
+import { authorizeAdult, authorizeMember, getCaller } from '../authorization';
 import { RequestError } from '../errors';
 import { idSchema, readBody } from '../input';
 import { isRepeatedCreate, type Membership, type ServerState } from '../serverState';
@@ -49,7 +49,7 @@ const updateSchema = optionalFieldsSchema.extend({
 
 function getManagedBook({ store, member }: Membership, bookId: string): Book {
   const book = store.getRow('books', bookId);
-  if (!canManageBook(member, book)) {
+  if (!isOwnerOrAdder(member, book)) {
     throw new RequestError('forbidden', `Member ${member.id} may not change book ${bookId}`);
   }
   return book;
@@ -85,6 +85,7 @@ export function createBookRoutes(state: ServerState): Hono {
     const caller = getCaller(state, context);
     const body = await readBody(context, updateSchema);
     authorizeMember(caller, body.member_id);
+    if (body.is_archived !== undefined) authorizeAdult(caller);
     const book = getManagedBook(caller, context.req.param('bookId'));
     caller.store.write((draft) => updateBook(draft, book.id, body));
     return context.body(null, 204);
@@ -92,6 +93,7 @@ export function createBookRoutes(state: ServerState): Hono {
 
   routes.delete('/books/:bookId', (context) => {
     const caller = getCaller(state, context);
+    authorizeAdult(caller);
     const book = getManagedBook(caller, context.req.param('bookId'));
     caller.store.write((draft) => deleteBook(draft, book));
     return context.body(null, 204);

@@ -1,15 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { Hono } from 'hono';
 import { z } from 'zod';
 import type { Member } from '../../../src/api/types';
 import { familyNameSchema } from '../../../src/domain/validation';
-import { authorizeOwner, getAccount, getActiveMember, getCaller } from '../authorization';
+import {
+  authorizeAdult,
+  authorizeOwner,
+  getAccount,
+  getActiveMember,
+  getCaller,
+} from '../authorization';
 import { createValidationError, RequestError } from '../errors';
 import { FailureThrottle } from '../FailureThrottle';
 import { FamilyStore } from '../FamilyStore';
 import { idSchema, readBody } from '../input';
 import { createInvite, isInviteValid } from '../invites';
 import {
+  createMember,
   findMembership,
   serializeAccount,
   type ServerState,
@@ -21,22 +27,11 @@ const joinSchema = z.object({ invite_code: z.string().trim().toUpperCase().min(1
 const ownerSchema = z.object({ member_id: idSchema });
 
 function checkHasNoFamily(state: ServerState, account: StoredAccount): void {
-  if (findMembership(state, account)) {
+  const membership = findMembership(state, account);
+  if (membership) {
+    authorizeAdult(membership);
     throw new RequestError('already_in_family', `Account ${account.id} is an active member`);
   }
-}
-
-function createMember(account: StoredAccount, now: Date): Member {
-  return {
-    id: randomUUID(),
-    display_name: account.displayName,
-    role: 'member',
-    is_guardian: false,
-    is_active: true,
-    interests: [],
-    avatar_id: null,
-    joined_at: now.toISOString(),
-  };
 }
 
 export function createFamilyRoutes(state: ServerState): Hono {
@@ -48,7 +43,11 @@ export function createFamilyRoutes(state: ServerState): Hono {
     const { name } = await readBody(context, createSchema);
     checkHasNoFamily(state, account);
     const now = state.clock.getNow();
-    const owner: Member = { ...createMember(account, now), role: 'owner', is_guardian: true };
+    const owner: Member = {
+      ...createMember(account.displayName, now),
+      role: 'owner',
+      is_guardian: true,
+    };
     const store = new FamilyStore();
     store.write((draft) => {
       draft.putRow('members', owner);
@@ -78,7 +77,7 @@ export function createFamilyRoutes(state: ServerState): Hono {
       inviteThrottle.recordFailure(account.id);
       throw createValidationError({ invite_code: 'invite_code_not_found' });
     }
-    const member = store.findAccountMember(account.id) ?? createMember(account, now);
+    const member = store.findAccountMember(account.id) ?? createMember(account.displayName, now);
     store.writeMembership((draft) =>
       draft.putRow('members', { ...member, display_name: account.displayName, is_active: true }),
     );
@@ -99,6 +98,7 @@ export function createFamilyRoutes(state: ServerState): Hono {
     const { member_id } = await readBody(context, ownerSchema);
     authorizeOwner(caller);
     const newOwner = getActiveMember(caller, member_id);
+    if (newOwner.is_child) throw createValidationError({ member_id: 'invalid' });
     caller.store.writeMembership((draft) => {
       draft.putRow('members', { ...caller.member, role: 'member' });
       draft.putRow('members', { ...newOwner, role: 'owner', is_guardian: true });
@@ -110,9 +110,14 @@ export function createFamilyRoutes(state: ServerState): Hono {
   routes.delete('/family', (context) => {
     const caller = getCaller(state, context);
     authorizeOwner(caller);
-    const members = [...caller.store.tables.members.values()].filter((member) => member.is_active);
+    const members = [...caller.store.tables.members.values()].filter(
+      (member) => member.is_active && !member.is_child,
+    );
     if (members.length > 1) {
       throw new RequestError('family_has_members', `The family has ${members.length} members`);
+    }
+    for (const { id, is_child } of caller.store.tables.members.values()) {
+      if (is_child) state.sessions.deleteAccountSessions(id);
     }
     state.families.delete(caller.store);
     return context.body(null, 204);

@@ -13,10 +13,10 @@ import {
   type StoredFile,
 } from '../../../src/domain/bookFiles';
 import { deleteFile, orderTracks, updateTrack } from '../../../src/domain/fileMutations';
-import { canManageBook } from '../../../src/domain/members';
+import { isOwnerOrAdder } from '../../../src/domain/members';
 import { MAX_TRACK_TITLE_LENGTH, TRACK_KINDS } from '../../../src/domain/tracks';
 import { createRequiredTextSchema, createTextSchema } from '../../../src/domain/validation';
-import { authorizeMember, getCaller } from '../authorization';
+import { authorizeAdult, authorizeMember, getCaller } from '../authorization';
 import { RequestError } from '../errors';
 import { idSchema, readBody, validateInput } from '../input';
 import type { Membership, ServerState } from '../serverState';
@@ -46,7 +46,7 @@ const trackOrderSchema = memberQuerySchema.extend({ track_ids: z.array(idSchema)
 type UploadQuery = z.output<typeof uploadQuerySchema>;
 
 export function authorizeBookChange({ store, member }: Membership, bookId: string): void {
-  if (!canManageBook(member, store.getRow('books', bookId))) {
+  if (!isOwnerOrAdder(member, store.getRow('books', bookId))) {
     throw new RequestError('forbidden', `Member ${member.id} may not change book ${bookId}`);
   }
 }
@@ -182,6 +182,7 @@ export function createFileRoutes(state: ServerState): Hono {
 
   routes.delete('/files/:fileId', (context) => {
     const caller = getCaller(state, context);
+    authorizeAdult(caller);
     authorizeMember(caller, validateInput(memberQuerySchema, context.req.query()).member_id);
     const file = getFile(caller, context.req.param('fileId'));
     authorizeFileChange(caller, file);

@@ -3,8 +3,14 @@ import { z } from 'zod';
 import { updateMember } from '../../../src/domain/members';
 import { TABLE_BY_SHARE_KIND } from '../../../src/domain/reviewMutations';
 import type { TablesDraft } from '../../../src/domain/TablesDraft';
-import { displayNameSchema, interestsSchema } from '../../../src/domain/validation';
 import {
+  createIntegerSchema,
+  displayNameSchema,
+  interestsSchema,
+} from '../../../src/domain/validation';
+import {
+  authorizeAdult,
+  authorizeGuardian,
   authorizeMember,
   authorizeOwner,
   getAccount,
@@ -16,8 +22,14 @@ import { readBody } from '../input';
 import { createInvite } from '../invites';
 import type { Membership, ServerState } from '../serverState';
 
+const minutesPerWeek = 7 * 24 * 60;
+
 const updateSchema = z
-  .object({ display_name: displayNameSchema, interests: interestsSchema })
+  .object({
+    display_name: displayNameSchema,
+    interests: interestsSchema,
+    weekly_goal_minutes: createIntegerSchema(1, minutesPerWeek).nullable(),
+  })
   .partial();
 
 function revokeMemberShares(draft: TablesDraft, memberId: string): void {
@@ -36,7 +48,7 @@ function deactivateMember({ store, member }: Membership, now: Date): void {
   }
   store.writeMembership((draft) => {
     draft.putRow('members', { ...member, is_active: false, is_guardian: false });
-    draft.putRow('families', { ...store.getFamily(), ...createInvite(now) });
+    if (!member.is_child) draft.putRow('families', { ...store.getFamily(), ...createInvite(now) });
     revokeMemberShares(draft, member.id);
   });
 }
@@ -48,22 +60,28 @@ export function createMemberRoutes(state: ServerState): Hono {
     const account = getAccount(state, context);
     const caller = getCaller(state, context);
     const body = await readBody(context, updateSchema);
-    authorizeMember(caller, context.req.param('memberId'));
-    caller.store.write((draft) => updateMember(draft, caller.member.id, body));
-    account.displayName = body.display_name ?? account.displayName;
+    const memberId = context.req.param('memberId');
+    authorizeMember(caller, memberId);
+    caller.store.write((draft) => updateMember(draft, memberId, body));
+    if (memberId === caller.member.id)
+      account.displayName = body.display_name ?? account.displayName;
     return context.body(null, 204);
   });
 
   routes.delete('/members/:memberId', (context) => {
     const caller = getCaller(state, context);
-    authorizeOwner(caller);
+    authorizeGuardian(caller);
     const member = getActiveMember(caller, context.req.param('memberId'));
+    if (member.is_child) state.sessions.deleteAccountSessions(member.id);
+    else authorizeOwner(caller);
     deactivateMember({ store: caller.store, member }, state.clock.getNow());
     return context.body(null, 204);
   });
 
   routes.post('/family/leave', (context) => {
-    deactivateMember(getCaller(state, context), state.clock.getNow());
+    const caller = getCaller(state, context);
+    authorizeAdult(caller);
+    deactivateMember(caller, state.clock.getNow());
     return context.body(null, 204);
   });
 

@@ -85,6 +85,7 @@ export function createReadingRoutes(state: ServerState): Hono {
       book_id: idSchema,
       seconds: secondsSchema,
       source: z.enum(['manual', 'reader', 'audio']),
+      group_id: idSchema.nullish(),
       read_index: readIndexSchema,
     });
     const body = await readBody(context, schema);

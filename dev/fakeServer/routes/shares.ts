@@ -7,7 +7,7 @@ import {
   TABLE_BY_SHARE_KIND,
 } from '../../../src/domain/reviewMutations';
 import { shareIdSchema, type PublicShare } from '../../../src/domain/sharing';
-import { authorizeMember, getCaller } from '../authorization';
+import { authorizeAdult, authorizeMember, getCaller } from '../authorization';
 import { RequestError } from '../errors';
 import type { FamilyStore } from '../FamilyStore';
 import { idSchema, readBody, validateInput } from '../input';
@@ -77,6 +77,7 @@ export function createShareRoutes(state: ServerState): Hono {
     const caller = getCaller(state, context);
     const shareId = readShareId(context);
     const { member_id, kind, item_id } = await readBody(context, publishSchema);
+    authorizeAdult(caller);
     authorizeMember(caller, member_id);
     if (!isShareIdUsed(caller, shareId)) {
       const item = caller.store.getRow(TABLE_BY_SHARE_KIND[kind], item_id);

@@ -2410,6 +2410,7 @@ components:
         date:
           type: string
           format: date
+          nullable: true
       required:
       - book_id
       - date

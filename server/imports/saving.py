@@ -8,7 +8,6 @@ from django.db import connection
 from django.utils import timezone
 
 from books.models import Book
-from core.fields import MIN_DATE
 from families.models import Member, SyncedModel
 from families.writes import FamilyWrite
 from imports.matching import Match
@@ -18,9 +17,6 @@ from reading import rules
 from reading.models import BookCompletion, ReadingState
 from reviews.models import Review
 from sync.models import TableName, Tombstone
-
-# The date of a completion that the file does not date. It precedes every chart.
-UNKNOWN_FINISH_DATE = MIN_DATE
 
 # Column values by attribute name.
 Values = dict[str, Any]
@@ -63,7 +59,8 @@ def _build_state(member: Member, match: Match, now: datetime.datetime) -> Values
     status = match.row.status
     dates = _list_completion_dates(match.row)
     is_finished = status == rules.ReadingStatus.FINISHED
-    changed_at = _convert_to_timestamp(dates[-1], now) if is_finished else now
+    finish_date = dates[-1] if is_finished else None
+    changed_at = _convert_to_timestamp(finish_date, now) if finish_date else now
     return {
         "id": f"{member.id}:{match.book_id}",
         "member_id": member.id,
@@ -105,9 +102,9 @@ def _build_review(member: Member, match: Match, now: datetime.datetime) -> Value
     }
 
 
-def _list_completion_dates(row: BookRow) -> list[datetime.date]:
+def _list_completion_dates(row: BookRow) -> Sequence[datetime.date | None]:
     if row.status == rules.ReadingStatus.FINISHED and not row.finish_dates:
-        return [UNKNOWN_FINISH_DATE]
+        return [None]
     return row.finish_dates
 
 

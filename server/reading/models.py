@@ -76,7 +76,8 @@ class BookCompletion(MemberBookModel):
     # "{member_id}:{book_id}:{read_index}"
     id = models.TextField(primary_key=True, db_collation="C")
     read_index = models.PositiveSmallIntegerField()
-    date = models.DateField()
+    # Null for an imported reading whose file gives no date.
+    date = models.DateField(null=True)
 
     class Meta(MemberBookModel.Meta):
         constraints = [

@@ -31,7 +31,7 @@ class State:
     finished_at: datetime.datetime | None = None
     status_updated_at: datetime.datetime = UNIX_EPOCH
     # The date of each `BookCompletion`, by its `read_index`.
-    completion_dates: Mapping[int, datetime.date] = field(default_factory=dict)
+    completion_dates: Mapping[int, datetime.date | None] = field(default_factory=dict)
     position: Position = field(default_factory=Position)
 
 

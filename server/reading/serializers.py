@@ -38,7 +38,7 @@ class BookCompletionSerializer(serializers.Serializer[Any]):
     member_id = serializers.UUIDField()
     book_id = serializers.UUIDField()
     read_index = serializers.IntegerField()
-    date = serializers.DateField()
+    date = serializers.DateField(allow_null=True)
 
 
 class ReadingLogSerializer(serializers.Serializer[Any]):

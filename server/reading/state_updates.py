@@ -97,8 +97,8 @@ def _save_completions(
     *,
     write: FamilyWrite,
     state_row: ReadingState,
-    previous_dates: Mapping[int, datetime.date],
-    dates: Mapping[int, datetime.date],
+    previous_dates: Mapping[int, datetime.date | None],
+    dates: Mapping[int, datetime.date | None],
 ) -> None:
     for read_index in previous_dates.keys() - dates.keys():
         rows = BookCompletion.objects.filter(id=f"{state_row.id}:{read_index}")

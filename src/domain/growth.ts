@@ -5,6 +5,7 @@ import { groupRows } from './groupRows';
 import { mergeLogs } from './logEntries';
 import { listFamilyLogs } from './readerScope';
 import type { Tables } from './tables';
+import type { DatedCompletion } from './readerScope';
 
 export interface WeekTotal {
   /** A Monday. */
@@ -16,7 +17,7 @@ export interface MonthTotal {
   /** `YYYY-MM`. */
   month: string;
   /** The earliest first. */
-  completions: BookCompletion[];
+  completions: DatedCompletion[];
 }
 
 export interface Streak {
@@ -76,7 +77,7 @@ export function listWeekBooks(dailyTotals: DailyTotals, weekStart: string): Book
 
 /** Returns `monthCount` months, the oldest first, ending with `lastMonth` (`YYYY-MM`). */
 export function calculateMonthTotals(
-  completions: readonly BookCompletion[],
+  completions: readonly DatedCompletion[],
   lastMonth: string,
   monthCount: number,
 ): MonthTotal[] {

@@ -1,4 +1,4 @@
-import type { BookCompletion, Member } from '../api/types';
+import type { Member } from '../api/types';
 import { findLoggedDays, sumDailyTotals, type DailyTotals } from './dailyTotals';
 import {
   calculateLongestStreak,
@@ -7,7 +7,13 @@ import {
   type Streak,
   type WeekTotal,
 } from './growth';
-import { listFamilyLogs, listScopeCompletions, type ReaderScope } from './readerScope';
+import {
+  isDatedCompletion,
+  listFamilyLogs,
+  listScopeCompletions,
+  type DatedCompletion,
+  type ReaderScope,
+} from './readerScope';
 import { calculateReadingYear, getYearStart, type ReadingYear } from './readingYear';
 import { listSavedWords } from './savedWords';
 import type { Tables } from './tables';
@@ -25,7 +31,9 @@ export interface ReadingFigures {
   streak: Streak;
   longestStreakDayCount: number;
   year: ReadingYear;
-  completions: BookCompletion[];
+  completions: DatedCompletion[];
+  /** Includes the completions that have no date. */
+  finishedCount: number;
 }
 
 export interface WordFigures {
@@ -55,6 +63,7 @@ export function calculateReadingFigures(
     scope === null ? listFamilyLogs(yearLogs, tables.members) : yearLogs,
   );
   const weeks = calculateWeekTotals(dailyTotals, today, CHART_WEEK_COUNT);
+  const completions = listScopeCompletions(tables.book_completions, scope);
   return {
     loggedDayCount: loggedDays.size,
     dailyTotals,
@@ -63,7 +72,8 @@ export function calculateReadingFigures(
     streak: calculateStreak(loggedDays, today),
     longestStreakDayCount: calculateLongestStreak(loggedDays, today),
     year: calculateReadingYear(dailyTotals, today),
-    completions: listScopeCompletions(tables.book_completions, scope),
+    completions: completions.filter(isDatedCompletion),
+    finishedCount: completions.length,
   };
 }
 

@@ -51,6 +51,13 @@ export function listScopeLogs(
   return [...tables.reading_logs.values()].filter((log) => log.member_id === scope);
 }
 
+export type DatedCompletion = BookCompletion & { date: string };
+
+/** An imported completion may have no date. It counts in totals, and in no period. */
+export function isDatedCompletion(completion: BookCompletion): completion is DatedCompletion {
+  return completion.date !== null;
+}
+
 /** For the family, a book that several members finish on one date counts for one of them. */
 export function listScopeCompletions(
   completions: Table<'book_completions'>,
@@ -61,7 +68,7 @@ export function listScopeCompletions(
 
   const memberIdByKey = new Map<string, string>();
   return rows.filter(({ book_id: bookId, date, member_id: memberId }) => {
-    const key = bookId + date;
+    const key = `${bookId}:${date}`;
     const countedMemberId = memberIdByKey.get(key) ?? memberId;
     memberIdByKey.set(key, countedMemberId);
     return countedMemberId === memberId;

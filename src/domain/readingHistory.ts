@@ -1,7 +1,12 @@
-import type { BookCompletion } from '../api/types';
 import { groupRows } from './groupRows';
 import { compareEntriesLatestFirst, mergeLogs, type LogEntry } from './logEntries';
-import { listCompanionIds, listScopeLogs, type ReaderScope } from './readerScope';
+import {
+  isDatedCompletion,
+  listCompanionIds,
+  listScopeLogs,
+  type DatedCompletion,
+  type ReaderScope,
+} from './readerScope';
 import type { Tables } from './tables';
 
 type HistoryTables = Pick<Tables, 'reading_logs' | 'book_completions' | 'members'>;
@@ -13,7 +18,7 @@ export interface HistoryFilter {
 }
 
 export type HistoryEvent =
-  | { type: 'completion'; key: string; completion: BookCompletion }
+  | { type: 'completion'; key: string; completion: DatedCompletion }
   | { type: 'log'; key: string; entry: LogEntry; companionIds: string[] };
 
 export interface HistoryDay {
@@ -32,10 +37,10 @@ export interface ReadingHistory {
   minutes: number;
 }
 
-function listCompletions(tables: HistoryTables, scope: ReaderScope): BookCompletion[] {
-  return [...tables.book_completions.values()].filter(
-    (completion) => scope === null || completion.member_id === scope,
-  );
+function listCompletions(tables: HistoryTables, scope: ReaderScope): DatedCompletion[] {
+  return [...tables.book_completions.values()]
+    .filter(isDatedCompletion)
+    .filter((completion) => scope === null || completion.member_id === scope);
 }
 
 export function buildReadingHistory(

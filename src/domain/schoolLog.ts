@@ -2,7 +2,12 @@ import { addMonths } from './dayNumber';
 import { groupRows } from './groupRows';
 import { addDays, getWeekStart } from './localDate';
 import { compareEntriesLatestFirst, mergeLogs, type LogEntry } from './logEntries';
-import { listCompanionIds, listScopeCompletions, listScopeLogs } from './readerScope';
+import {
+  isDatedCompletion,
+  listCompanionIds,
+  listScopeCompletions,
+  listScopeLogs,
+} from './readerScope';
 import type { Tables } from './tables';
 
 export const RANGE_PRESETS = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
@@ -106,6 +111,7 @@ export function buildSchoolLog(
     pageCount: rows.reduce((sum, row) => sum + countPages(row), 0),
     dayCount: new Set(rows.map((row) => row.date)).size,
     finishedBookIds: listScopeCompletions(tables.book_completions, memberId)
+      .filter(isDatedCompletion)
       .filter(isInRange)
       .map((completion) => completion.book_id),
   };

@@ -14,7 +14,13 @@ describe('POST /auth/signup', () => {
     expect(body).toEqual({
       access_token: expect.any(String),
       refresh_token: expect.any(String),
-      account: { id: anyUuid, email: signUp.email, display_name: 'Anna', member_id: null },
+      account: {
+        id: anyUuid,
+        email: signUp.email,
+        display_name: 'Anna',
+        member_id: null,
+        is_child_device: false,
+      },
     });
   });
 

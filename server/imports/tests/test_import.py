@@ -94,7 +94,7 @@ def test_an_undated_book_stays_out_of_the_chart_when_it_is_read_again(owner):
     owner.change_status(get_only_row(owner, "books")["id"], "reading", read_index=1)
 
     assert summary["undated_count"] == 1
-    assert list_completions(owner) == [(0, "1900-01-01")]
+    assert list_completions(owner) == [(0, None)]
 
 
 @pytest.mark.parametrize(("status", "read_index"), [("read", 1), ("currently-reading", 2)])

@@ -41,7 +41,7 @@ export function GrowthCards({
 
   return (
     <>
-      <StatTiles streak={streak} weekMinutes={weekMinutes} finishedCount={completions.length} />
+      <StatTiles streak={streak} weekMinutes={weekMinutes} finishedCount={figures.finishedCount} />
       {isOwn && streak.needsLogToday && (
         <StreakReminder dayCount={streak.dayCount} onPress={onOpenShelf} />
       )}

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { BookCompletion } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { addMonths } from '../../domain/dayNumber';
 import { calculateMonthTotals } from '../../domain/growth';
 import { CHART_MONTH_COUNT } from '../../domain/growthFigures';
+import type { DatedCompletion } from '../../domain/readerScope';
 import { createStyles } from '../../theme/createStyles';
 import { BarChart, type Bar } from './BarChart';
 import { ChartCard } from './ChartCard';
@@ -18,7 +18,7 @@ import { PeriodSheet, type PeriodDetails } from './PeriodSheet';
 import { useGrowthFormatters } from './useGrowthFormatters';
 
 interface MonthlyChartProps {
-  completions: BookCompletion[];
+  completions: DatedCompletion[];
   today: string;
 }
 

@@ -217,3 +217,11 @@ describe('the weekly goal', () => {
     expect(error?.issues[0]?.message).toBe('invalid');
   });
 });
+
+test('a completion with no date counts as finished, and in no month', () => {
+  const completion = { id: 'c', member_id: 'anna', book_id: 'Heidi', read_index: 0, date: null };
+
+  const figures = calculateReadingFigures(buildTables([], [completion]), 'anna', '2027-01-04');
+
+  expect(figures).toMatchObject({ finishedCount: 1, completions: [] });
+});

@@ -43,6 +43,8 @@ describe('POST /family', () => {
         display_name: 'Anna',
         role: 'owner',
         is_guardian: true,
+        is_child: false,
+        weekly_goal_minutes: null,
         is_active: true,
         interests: [],
         avatar_id: null,

@@ -41,7 +41,7 @@ describe('POST /logs', () => {
   test('stores the log with its changed_at as created_at', async () => {
     const { changed_at, ...fields } = await createLog(member, book, { pages_to: 51 });
     const logs = await fetchLogs();
-    expect(logs).toEqual([{ ...fields, created_at: anyTimestamp }]);
+    expect(logs).toEqual([{ ...fields, group_id: null, created_at: anyTimestamp }]);
     expect(Date.parse(logs[0].created_at)).toBe(Date.parse(changed_at));
   });
 

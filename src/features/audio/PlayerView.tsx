@@ -18,6 +18,8 @@ import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
 import { BookBackdrop } from '../books/BookBackdrop';
 import { BookCover, COVER_HEIGHT_RATIO } from '../books/BookCover';
+import { ReadingWithButton } from '../children/ReadingWithButton';
+import { ReadingWithSheet } from '../children/ReadingWithSheet';
 import { PlayerControls } from './PlayerControls';
 import { PlayerNotice } from './PlayerNotice';
 import { PlayerStatusLine } from './PlayerStatusLine';
@@ -35,6 +37,7 @@ export function PlayerView({ book, player }: { book: Book; player: BookPlayer })
   const insets = useSafeAreaInsets();
   const paddingHorizontal = useSidePadding();
   const trackSheet = useSheet();
+  const readingWithSheet = useSheet();
   const [coverWidth, setCoverWidth] = useState(0);
   const memberId = useStore(player.store, (playback) => playback.memberId);
   const track = useStore(player.store, (playback) => playback.track);
@@ -69,6 +72,7 @@ export function PlayerView({ book, player }: { book: Book; player: BookPlayer })
           onPress={() => navigation.goBack()}
         />
         <View style={styles.actions}>
+          <ReadingWithButton bookId={book.id} onPress={() => readingWithSheet.open(true)} />
           <IconButton icon={Mic} label={t('audio.recorder.title')} onPress={openRecorder} />
           <IconButton
             icon={ListMusic}
@@ -93,6 +97,9 @@ export function PlayerView({ book, player }: { book: Book; player: BookPlayer })
         </View>
         <PlayerStatusLine player={player} />
       </ScrollView>
+      {readingWithSheet.value && (
+        <ReadingWithSheet {...readingWithSheet.sheetProps} bookId={book.id} />
+      )}
       {trackSheet.value && (
         <TrackListSheet
           {...trackSheet.sheetProps}

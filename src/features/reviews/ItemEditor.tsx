@@ -17,6 +17,7 @@ import { BookHeading } from './BookHeading';
 import { DraftNotice } from './DraftNotice';
 import { EditorSkeleton } from './EditorSkeleton';
 import type { FormDraft } from './useFormDraft';
+import { useCanPublish } from './shareHooks';
 import { VisibilityField } from './VisibilityField';
 
 interface ItemEditorProps<Fields extends FieldValues> {
@@ -46,6 +47,7 @@ export function ItemEditor<Fields extends FieldValues>({
   const { formatList } = useFormatters();
   const navigation = useNavigation();
   const context = useWriteContext();
+  const canPublish = useCanPublish(context.memberId);
   const [title] = useState(item ? t(`reviews.${kind}.edit`) : t(`reviews.${kind}.add`));
   // Null until the switch is used. It is not in the draft, so an old draft cannot publish.
   const [isPublicChoice, setIsPublicChoice] = useState<boolean | null>(null);
@@ -56,7 +58,7 @@ export function ItemEditor<Fields extends FieldValues>({
     const itemId = await saveFields(fields);
     await draft.removeDraft();
     showToast({ message: t(`reviews.${kind}.saved`) });
-    if (isPublicChoice === true) {
+    if (isPublicChoice === true && canPublish) {
       // The item is saved, so a second press on Save would duplicate a new excerpt.
       await publishItem(context, kind, itemId).catch(() =>
         showToast({ tone: 'error', message: t('reviews.sharing.publishFailed') }),

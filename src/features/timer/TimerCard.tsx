@@ -1,6 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +54,7 @@ export function TimerCard({
     <Card testID="reading-timer" style={[styles.card, isRunning && styles.running]}>
       <View style={styles.summary}>
         <BookCover title={book.title} bookId={book.id} width={32} />
-        <View style={styles.growing}>
+        <View style={styles.texts}>
           <Text variant="caption" color={isRunning ? 'accentText' : 'textSecondary'}>
             {isRunning ? t('children.timer.running') : t('children.timer.paused')}
           </Text>
@@ -75,10 +74,9 @@ export function TimerCard({
         />
         <Button
           size="medium"
-          icon={Square}
           label={t('children.timer.stop')}
           onPress={onStop}
-          style={styles.growing}
+          style={styles.stopButton}
         />
       </View>
     </Card>
@@ -90,5 +88,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   running: { borderColor: colors.accent },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  growing: { flex: 1, gap: spacing.xs },
+  texts: { flex: 1, gap: spacing.xs },
+  stopButton: { flex: 1 },
 }));

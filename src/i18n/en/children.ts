@@ -30,7 +30,7 @@ export const children = {
   },
   pin: {
     row: 'Profile PIN',
-    rowHint: 'Asked when a child switches back to you',
+    rowHint: 'For switching back to you',
     on: 'On',
     off: 'Off',
     chooseTitle: 'Choose a PIN',

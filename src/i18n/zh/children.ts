@@ -33,7 +33,7 @@ export const children: ChineseTranslation<typeof english> = {
   },
   pin: {
     row: '档案密码',
-    rowHint: '从孩子切换回你时需要输入',
+    rowHint: '切换回你时输入',
     on: '已开启',
     off: '未开启',
     chooseTitle: '设置密码',

@@ -59,7 +59,7 @@ export function Button({
       onPress={() => void onPress()}
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
     >
-      {isBusy && <ActivityIndicator color={colors[labelColor]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!isBusy && !isLargeText && icon && (
         <Icon icon={icon} size={isSmall ? 'sm' : 'md'} color={labelColor} />
       )}

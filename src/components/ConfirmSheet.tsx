@@ -36,6 +36,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const footer = (
     <>
+      <InlineAlert message={error} />
       {alternative}
       <Button
         variant={isDestructive ? 'destructive' : 'accent'}
@@ -55,7 +56,6 @@ export function ConfirmSheet({
     <Sheet {...sheetProps} footer={footer}>
       <Text color="textSecondary">{message}</Text>
       {children}
-      <InlineAlert message={error} />
     </Sheet>
   );
 }

@@ -54,6 +54,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.accentTonal,
   },
-  texts: { maxWidth: 300, gap: spacing.sm },
+  texts: { maxWidth: 360, gap: spacing.sm },
   action: { minWidth: 210 },
 }));

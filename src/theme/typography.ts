@@ -40,7 +40,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Caps on the system font scale, for text that cannot wrap or is already large. */
-export const maxFontScales = { besideActions: 1.15, fixed: 1.3, title: 1.5 } as const;
+export const maxFontScales = { besideActions: 1, fixed: 1.3, title: 1.5 } as const;
 
 /** Display type is capped by default, or one word would not fit on a line. */
 export const maxFontScalesByVariant: Partial<Record<TextVariant, number>> = {

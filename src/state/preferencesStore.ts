@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { KeyValueStorage } from '../device/types';
@@ -12,12 +13,20 @@ export type PreferencesStore = StoreApi<Preferences>;
 
 const DEFAULT_PREFERENCES: Preferences = { appearance: 'system', language: 'system' };
 
+const storedPreferencesSchema = z
+  .object({
+    appearance: z.enum(['system', 'light', 'dark']),
+    language: z.enum(['system', 'en', 'zh']),
+  })
+  .catch(DEFAULT_PREFERENCES);
+
 /** Resolves once the stored values are loaded. `setState` persists a change. */
 export async function loadPreferencesStore(storage: KeyValueStorage): Promise<PreferencesStore> {
   const store = createStore<Preferences>()(
     persist(() => DEFAULT_PREFERENCES, {
       name: 'v1/preferences',
       skipHydration: true,
+      merge: (stored) => storedPreferencesSchema.parse(stored),
       storage: createJSONStorage(() => ({
         getItem: (key) => storage.getItem(key),
         setItem: (key, value) => storage.setItem(key, value),

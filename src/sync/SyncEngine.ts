@@ -88,6 +88,7 @@ export class SyncEngine {
   startSync(): Promise<void> {
     const loading = this.queue
       .loadWrites()
+      .catch((error: unknown) => this.handleError(error))
       .then(() => this.confirmedData.loadCache())
       .then(() => this.sessionRecorder.recoverSessions())
       .catch((error: unknown) => this.handleError(error));
@@ -146,6 +147,8 @@ export class SyncEngine {
     const { signal } = this.abortController;
     this.statusStore.setState({ isSyncing: true });
     try {
+      // Repeats a load that failed, wholly or in part.
+      await this.queue.loadWrites();
       const interruption = await flushWriteQueue(this.api, this.queue, signal);
       if (!signal.aborted) await this.confirmedData.pullChanges();
       if (signal.aborted) return { isComplete: false, minimumDelayMs: 0 };

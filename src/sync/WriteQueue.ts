@@ -1,7 +1,8 @@
+import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { KeyValueStorage } from '../device/types';
 import type { QueuedWrite } from './queuedWrite';
-import { isWriteType, type Write } from './writes/registry';
+import { getEntityKeys, isWriteType, type Write } from './writes/registry';
 
 export interface WriteQueueState {
   writes: readonly QueuedWrite[];
@@ -9,11 +10,18 @@ export interface WriteQueueState {
   unreadableCount: number;
 }
 
+const storedWriteSchema = z.object({
+  sequence: z.number(),
+  write: z.object({ type: z.string().refine(isWriteType) }),
+  status: z.enum(['pending', 'sent', 'failed']),
+});
+
+/** Throws if `text` is corrupt. */
 function parseQueuedWrite(text: string | null): QueuedWrite {
   const queued = JSON.parse(text ?? '') as QueuedWrite;
-  if (!isWriteType(queued.write.type)) {
-    throw new Error(`write ${queued.sequence} has an unknown type`);
-  }
+  storedWriteSchema.parse(queued);
+  // A missing payload throws here, instead of in each screen that reads the queue.
+  getEntityKeys(queued.write);
   return queued;
 }
 
@@ -21,8 +29,10 @@ function parseQueuedWrite(text: string | null): QueuedWrite {
 export class WriteQueue {
   readonly store = createStore<WriteQueueState>(() => ({ writes: [], unreadableCount: 0 }));
   private readonly storage: KeyValueStorage;
-  /** Null until the queue is loaded, so that a new write cannot replace a stored one. */
-  private nextSequence: number | null = null;
+  /** The writes appended since launch for which no request has started. */
+  private readonly unattemptedSequences = new Set<number>();
+  private isLoaded = false;
+  private nextSequence = 1;
   private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(storage: KeyValueStorage) {
@@ -33,23 +43,17 @@ export class WriteQueue {
     return this.store.getState().writes;
   }
 
+  /** Reads the stored writes, unless an earlier call has read them all. */
   loadWrites(): Promise<void> {
     return this.runInOrder(async () => {
-      const sequences = (await this.storage.getAllKeys()).map(Number).sort((a, b) => a - b);
-      const results = await Promise.allSettled(
-        sequences.map((sequence) => this.storage.getItem(String(sequence)).then(parseQueuedWrite)),
-      );
-      const writes = results.flatMap((result) =>
-        result.status === 'fulfilled' ? [result.value] : [],
-      );
-      this.nextSequence = (sequences[sequences.length - 1] ?? 0) + 1;
-      this.store.setState({ writes, unreadableCount: sequences.length - writes.length });
+      if (!this.isLoaded || this.store.getState().unreadableCount > 0) await this.readWrites();
     });
   }
 
   appendWrite(write: Write, queuedAt: string): Promise<void> {
     return this.runInOrder(async () => {
-      if (this.nextSequence === null) throw new Error('the write queue is not loaded');
+      // Without the stored sequences, the new write could replace a stored one.
+      if (!this.isLoaded) await this.readWrites();
       const queued: QueuedWrite = {
         sequence: this.nextSequence++,
         write,
@@ -59,8 +63,18 @@ export class WriteQueue {
         errorCount: 0,
       };
       await this.storeWrite(queued);
+      this.unattemptedSequences.add(queued.sequence);
       this.store.setState({ writes: [...this.getWrites(), queued] });
     });
+  }
+
+  recordAttempt(queued: QueuedWrite): void {
+    this.unattemptedSequences.delete(queued.sequence);
+  }
+
+  /** True also for a pending write that was attempted, since its reply may have been lost. */
+  mayBeOnServer(queued: QueuedWrite): boolean {
+    return queued.status !== 'failed' && !this.unattemptedSequences.has(queued.sequence);
   }
 
   /** Does nothing if the write was removed meanwhile. */
@@ -83,6 +97,19 @@ export class WriteQueue {
       const writes = this.getWrites().filter((queued) => !sequences.has(queued.sequence));
       this.store.setState({ writes });
     });
+  }
+
+  private async readWrites(): Promise<void> {
+    const sequences = (await this.storage.getAllKeys()).map(Number).sort((a, b) => a - b);
+    const results = await Promise.allSettled(
+      sequences.map((sequence) => this.storage.getItem(String(sequence)).then(parseQueuedWrite)),
+    );
+    const writes = results.flatMap((result) =>
+      result.status === 'fulfilled' ? [result.value] : [],
+    );
+    this.nextSequence = Math.max(this.nextSequence, (sequences[sequences.length - 1] ?? 0) + 1);
+    this.isLoaded = true;
+    this.store.setState({ writes, unreadableCount: sequences.length - writes.length });
   }
 
   private storeWrite(queued: QueuedWrite): Promise<void> {

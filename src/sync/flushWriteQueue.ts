@@ -44,6 +44,7 @@ export async function flushWriteQueue(
   let queued = findNextWrite(queue.getWrites());
   while (queued) {
     try {
+      queue.recordAttempt(queued);
       const outcome = await sendQueuedWrite(api, queued);
       if (signal.aborted) return null;
       await queue.updateWrite(queued.sequence, outcome);

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore } from 'zustand';
 import { UnreachableError } from '../api/errors';
 import type { KeyValueStorage } from '../device/types';
@@ -10,6 +11,22 @@ import type { TransferContext, Upload, UploadInput } from './types';
 import { canStartUpload, isAttached, isImageUpload, isReplacedBy } from './uploadRules';
 
 const CONCURRENCY = 3;
+
+const storedUploadSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  fileName: z.string(),
+  createdAt: z.string(),
+  sizeBytes: z.number(),
+  sentBytes: z.number(),
+});
+
+/** Throws if `text` is corrupt. */
+function parseUpload(text: string | null): Upload {
+  const upload = JSON.parse(text ?? '') as Upload;
+  storedUploadSchema.parse(upload);
+  return upload;
+}
 
 export interface UploadQueueOptions extends TransferContext {
   storage: KeyValueStorage;
@@ -51,9 +68,7 @@ export class UploadQueue {
   async loadUploads(): Promise<void> {
     const { storage } = this.options;
     const results = await Promise.allSettled(
-      (await storage.getAllKeys()).map(
-        async (key) => JSON.parse((await storage.getItem(key)) ?? '') as Upload,
-      ),
+      (await storage.getAllKeys()).map((key) => storage.getItem(key).then(parseUpload)),
     );
     const uploads = results
       .flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []))

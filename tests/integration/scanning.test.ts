@@ -1,7 +1,13 @@
 import { addScannedBook, retryUnmatchedIsbns } from '../../src/features/catalog/addScannedBook';
 import { UnmatchedIsbnStore } from '../../src/features/catalog/UnmatchedIsbnStore';
 import { undoAddBook } from '../../src/sync/actions/bookActions';
-import { addTestBook, createErrorResponse, createTestFamily } from '../support/testFamily';
+import {
+  addTestBook,
+  createErrorResponse,
+  createTestFamily,
+  dropResponse,
+  syncPhones,
+} from '../support/testFamily';
 import { SERVER_URL } from '../support/TestPhone';
 
 const MATILDA = '9780141301068';
@@ -104,6 +110,21 @@ describe('undoAddBook', () => {
     await undoAddBook(owner.context, bookId);
     expect(owner.tables.books.has(bookId)).toBe(false);
     expect(owner.writes).toEqual([]);
+  });
+
+  test('offline, a book whose create reply was lost stays off the shelf after a sync', async () => {
+    const { owner, member } = await createTestFamily();
+    owner.interceptRequests(({ forward }) => dropResponse(forward));
+    const bookId = await addTestBook(owner);
+    await owner.sync();
+    owner.setOnline(false);
+
+    await undoAddBook(owner.context, bookId);
+    owner.interceptRequests(undefined);
+    owner.setOnline(true);
+    await syncPhones(owner, member);
+
+    expect(member.tables.books.get(bookId).is_archived).toBe(true);
   });
 
   test('offline, a synced book is archived', async () => {

@@ -55,7 +55,7 @@ export async function deleteBook({ engine }: WriteContext, bookId: string): Prom
 
 /**
  * Takes a book that was just added off the shelf. Without a connection an unsent book is discarded,
- * and one that the server already has is archived, since a deletion is never queued.
+ * and one that the server may have is archived, since a deletion is never queued.
  */
 export async function undoAddBook(
   context: WriteContext,
@@ -71,7 +71,7 @@ export async function undoAddBook(
   const creation = engine.queue
     .getWrites()
     .find(({ write }) => write.type === 'create_book' && write.body.id === bookId);
-  if (creation && creation.status !== 'sent') {
+  if (creation && !engine.queue.mayBeOnServer(creation)) {
     await engine.discardWrite(creation);
     return 'deleted';
   }

@@ -1,6 +1,6 @@
 import { readBase64 } from './byteSource';
 import { createEntryFinder, type FindEntry } from './href';
-import { MAX_ENTRY_SIZE_BYTES } from './limits';
+import { ENTRY_CHUNK_SIZE_BYTES, MAX_ENTRY_SIZE_BYTES } from './limits';
 import {
   parseReaderEvent,
   type OpenOptions,
@@ -125,18 +125,23 @@ export class ReaderHost {
     if (this.pageLoadCount > 0) this.postMessage(JSON.stringify(command));
   }
 
-  private async answerEntryRequest({ requestId, path }: ReaderEventOf<'entryRequest'>) {
+  private async answerEntryRequest({
+    requestId,
+    path,
+    offset,
+  }: ReaderEventOf<'entryRequest'>): Promise<void> {
     const { pageLoadCount } = this;
-    const base64 = await this.readRecord(path).catch(() => null);
+    const base64 = await this.readRecordChunk(path, offset).catch(() => null);
     // A reloaded page numbers its requests from the start again.
     if (pageLoadCount !== this.pageLoadCount) return;
     this.send({ type: 'entryResponse', requestId, base64 });
   }
 
-  private async readRecord(path: string): Promise<string | null> {
+  private async readRecordChunk(path: string, offset: number): Promise<string | null> {
     const entry = this.findEntry(path);
-    if (!entry) return null;
+    if (!entry || offset >= entry.recordSizeBytes) return null;
     assertReadable(entry, MAX_ENTRY_SIZE_BYTES);
-    return readBase64(this.source, entry.recordOffset, entry.recordSizeBytes);
+    const length = Math.min(ENTRY_CHUNK_SIZE_BYTES, entry.recordSizeBytes - offset);
+    return readBase64(this.source, entry.recordOffset + offset, length);
   }
 }

@@ -5,7 +5,7 @@ export interface ResolvedHref {
   fragment: string | null;
 }
 
-export function isExternalHref(href: string): boolean {
+function isExternalHref(href: string): boolean {
   return /^([a-z][a-z0-9+.-]*:|\/\/)/i.test(href.trim());
 }
 

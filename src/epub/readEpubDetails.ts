@@ -21,7 +21,7 @@ const IMAGE_SIGNATURES = [
 ];
 
 /** Returns null when the cover is missing, damaged or not a raster image. */
-export async function readCover(source: ByteSource, book: EpubBook): Promise<EpubCover | null> {
+async function readCover(source: ByteSource, book: EpubBook): Promise<EpubCover | null> {
   const entry = book.entries.find(({ path }) => path === book.cover?.path);
   if (!entry) return null;
   try {

@@ -117,7 +117,8 @@ function defineEvent<Type extends string, Shape extends z.ZodRawShape>(type: Typ
 /** Messages from the page to the app. */
 const readerEventSchema = z.discriminatedUnion('type', [
   defineEvent('ready', {}),
-  defineEvent('entryRequest', { requestId: count, path: z.string() }),
+  /** Requests the chunk of the entry's ZIP record that starts at `offset`. */
+  defineEvent('entryRequest', { requestId: count, path: z.string(), offset: count }),
   /** The member caused `pageTurn`, `scroll` and `jump`. Only the first two are reading. */
   defineEvent('relocated', {
     cause: z.enum(['open', 'pageTurn', 'scroll', 'jump', 'relayout']),

@@ -2,6 +2,7 @@ import { Inflate } from 'fflate';
 import { EpubError } from '../../src/epub/EpubError';
 import { createEntryFinder, type FindEntry } from '../../src/epub/href';
 import {
+  ENTRY_CHUNK_SIZE_BYTES,
   INFLATE_SLICE_SIZE_BYTES,
   MAX_ENTRY_SIZE_BYTES,
   MAX_TEXT_SIZE_BYTES,
@@ -67,14 +68,7 @@ export class EntryStore {
     if (!entry) throw new EpubError('missing_entry', `entry ${path} is missing`);
     assertReadable(entry, maxSizeBytes);
 
-    const base64 = await new Promise<string | null>((resolve) => {
-      const requestId = this.requestCount++;
-      this.pendingRequests.set(requestId, resolve);
-      postEvent({ type: 'entryRequest', requestId, path: entry.path });
-    });
-    if (base64 === null) throw new EpubError('read_failed', `the app could not read ${path}`);
-
-    const data = getRecordData(entry, decodeBase64(base64));
+    const data = getRecordData(entry, await this.readRecord(entry));
     const content = entry.compressionMethod === STORED_METHOD ? data : inflateBounded(entry, data);
     verifyContent(entry, content);
     return content as Uint8Array<ArrayBuffer>;
@@ -82,5 +76,23 @@ export class EntryStore {
 
   async readText(path: string): Promise<string> {
     return decodeText(await this.readBytes(path, MAX_TEXT_SIZE_BYTES));
+  }
+
+  private async readRecord({ path, recordSizeBytes }: ZipEntry): Promise<Uint8Array> {
+    const record = new Uint8Array(recordSizeBytes);
+    for (let offset = 0; offset < recordSizeBytes; offset += ENTRY_CHUNK_SIZE_BYTES) {
+      record.set(await this.requestChunk(path, offset), offset);
+    }
+    return record;
+  }
+
+  private async requestChunk(path: string, offset: number): Promise<Uint8Array> {
+    const base64 = await new Promise<string | null>((resolve) => {
+      const requestId = this.requestCount++;
+      this.pendingRequests.set(requestId, resolve);
+      postEvent({ type: 'entryRequest', requestId, path, offset });
+    });
+    if (base64 === null) throw new EpubError('read_failed', `the app could not read ${path}`);
+    return decodeBase64(base64);
   }
 }

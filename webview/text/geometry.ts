@@ -15,7 +15,7 @@ function getPaintedRects(target: Range | Element): DOMRect[] {
   return [...target.getClientRects()].filter((rect) => rect.width > 0 && rect.height > 0);
 }
 
-export function getCharacterSpan({ text }: TextIndex, offset: number): TextSpan {
+function getCharacterSpan({ text }: TextIndex, offset: number): TextSpan {
   const start = (text.codePointAt(offset - 1) ?? 0) > 0xffff ? offset - 1 : offset;
   return { start, end: start + ((text.codePointAt(start) ?? 0) > 0xffff ? 2 : 1) };
 }

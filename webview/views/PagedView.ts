@@ -5,7 +5,7 @@ import { findBox, findFirstOffset, findNearestBox } from '../text/geometry';
 import type { TextSpan } from '../text/TextIndex';
 import { clamp } from '../utilities';
 import { Frame } from './Frame';
-import { placePage, type Anchor, type View, type ViewContext } from './View';
+import { layOutPage, type Anchor, type View, type ViewContext } from './View';
 
 const TURN_DURATION_MS = 220;
 
@@ -126,7 +126,7 @@ export class PagedView implements View {
 
   private applySettings(): void {
     const settings = this.context.getSettings();
-    this.frame.applySettings(settings, placePage(this.element, settings, this.frame.isVertical));
+    this.frame.applySettings(settings, layOutPage(this.element, settings, this.frame.isVertical));
   }
 
   private goToPage(pageIndex: number): void {

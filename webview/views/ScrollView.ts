@@ -6,7 +6,7 @@ import { findFirstOffset, findNearestBox } from '../text/geometry';
 import type { TextSpan } from '../text/TextIndex';
 import { Frame } from './Frame';
 import { ScrollAxis } from './ScrollAxis';
-import { placePage, type Anchor, type View, type ViewContext } from './View';
+import { layOutPage, type Anchor, type View, type ViewContext } from './View';
 
 const SETTLE_DELAY_MS = 120;
 const PRELOAD_SCREEN_COUNT = 3;
@@ -111,7 +111,7 @@ export class ScrollView implements View {
 
   private applySettings(frame: Frame): void {
     const settings = this.context.getSettings();
-    frame.applySettings(settings, placePage(this.element, settings, frame.isVertical));
+    frame.applySettings(settings, layOutPage(this.element, settings, frame.isVertical));
     this.axis.fitFrame(frame);
   }
 

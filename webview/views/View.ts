@@ -44,7 +44,7 @@ export interface View {
 }
 
 /** Sizes `element` as the page. Fractions of a device pixel would add up over many pages. */
-export function placePage(
+export function layOutPage(
   element: HTMLElement,
   { paddingTop, paddingBottom }: ReaderPageSettings,
   isVertical: boolean,

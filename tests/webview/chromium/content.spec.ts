@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { projectDirectory } from '../../../dev/commands/paths';
@@ -12,7 +12,7 @@ import {
 } from '../../../dev/epub/buildEpub';
 import { generateChapters, generatePng } from '../../../dev/epub/generateContent';
 import { CHAPTER_ERROR_TEXTS, DARK_COLORS } from '../../../dev/epub/readerDefaults';
-import { MAX_TEXT_SIZE_BYTES } from '../../../src/epub/limits';
+import { ENTRY_CHUNK_SIZE_BYTES, MAX_TEXT_SIZE_BYTES } from '../../../src/epub/limits';
 import { buildEncryptionXml, damageEntry, setDeclaredSize } from '../../unit/epub/alterArchive';
 import { test, type ReaderDriver } from '../support/ReaderDriver';
 import { buildUntrustedBook, readUntrustedBook, startRemoteServer } from '../support/untrustedBook';
@@ -36,6 +36,12 @@ test('R3: entries with an ampersand, spaces and Chinese in their names render', 
   expect(await reader.getVisibleText()).toBe('First');
   expect((await reader.navigate('turnPage', 'next')).location.tocLabel).toBe('Two');
   expect(await reader.getVisibleText()).toBe('Second');
+});
+
+test('a chapter that spans several bridge messages renders', async ({ reader }) => {
+  const padding = randomBytes(2 * ENTRY_CHUNK_SIZE_BYTES).toString('base64');
+  await reader.open({ chapters: [{ title: 'One', body: `<!--${padding}--><p>First</p>` }] });
+  expect(await reader.getVisibleText()).toBe('First');
 });
 
 test('R4: a duplicate item, a missing cover and an empty contents link do not matter', async ({

@@ -49,7 +49,7 @@ function ScanAction({ scan, session }: ScanRowProps): ReactElement | null {
     case 'updating':
       return <ActivityIndicator color={colors.accentText} />;
     case 'added':
-      return renderButton(t('common.undo'), () => session.undoScan(scan));
+      return session.canUndo ? renderButton(t('common.undo'), () => session.undoScan(scan)) : null;
     case 'duplicate':
       return renderButton(t('catalog.scan.addAnyway'), () => session.addCopy(scan, state.details));
     case 'undone':

@@ -35,7 +35,7 @@ export function SearchResultRow({ entry }: { entry: CatalogEntry }): ReactElemen
     onSuccess: (bookId) =>
       showToast({
         message: t('catalog.added', { title: entry.title }),
-        onUndo: () => void undoAddBook(bookId),
+        onUndo: undoAddBook ? () => void undoAddBook(bookId) : undefined,
       }),
     onError: () => showToast({ tone: 'error', message: t('books.form.saveFailed') }),
   });

@@ -23,6 +23,7 @@ export interface ScanSession {
   scans: Scan[];
   addedCount: number;
   unmatchedCount: number;
+  canUndo: boolean;
   addIsbn(isbn: string): Promise<void>;
   /** Adds the book of a skipped or undone scan. */
   addCopy(scan: Scan, details: BookDetails): Promise<void>;
@@ -70,7 +71,7 @@ export function useScanSession(): ScanSession {
   }
 
   async function undoScan({ id, state }: Scan): Promise<void> {
-    if (state.status !== 'added') return;
+    if (state.status !== 'added' || !undoAddBook) return;
     setScanState(id, { status: 'updating', details: state.details });
     const isUndone = await undoAddBook(state.bookId);
     setScanState(id, isUndone ? { status: 'undone', details: state.details } : state);
@@ -80,6 +81,7 @@ export function useScanSession(): ScanSession {
     scans,
     addedCount: scans.filter((scan) => scan.state.status === 'added').length,
     unmatchedCount: unmatched.entries.length,
+    canUndo: undoAddBook !== null,
     addIsbn,
     addCopy,
     undoScan,

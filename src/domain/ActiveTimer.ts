@@ -1,4 +1,4 @@
-export const IDLE_TIMEOUT_MS = 5 * 60_000;
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 export interface ActiveInterval {
   durationMs: number;

@@ -18,7 +18,7 @@ import { calculateReadingYear, getYearStart, type ReadingYear } from './readingY
 import { listSavedWords } from './savedWords';
 import type { Tables } from './tables';
 
-export const CHART_WEEK_COUNT = 8;
+const CHART_WEEK_COUNT = 8;
 export const CHART_MONTH_COUNT = 6;
 
 export interface ReadingFigures {

@@ -81,7 +81,7 @@ export function isNearEnd({ track, seconds }: TrackPosition): boolean {
   return seconds > 0 && track.duration_seconds - seconds < FINISH_MARGIN_SECONDS;
 }
 
-export function sumDurationSeconds(tracks: readonly AudioTrack[]): number {
+function sumDurationSeconds(tracks: readonly AudioTrack[]): number {
   return tracks.reduce((total, track) => total + track.duration_seconds, 0);
 }
 

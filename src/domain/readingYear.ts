@@ -3,7 +3,7 @@ import { DAYS_PER_WEEK, getMondayNumber, toDayNumber, toLocalDate } from './dayN
 
 export const YEAR_WEEK_COUNT = 52;
 /** The fewest minutes of heat levels 1 to 4. A day without reading is level 0. */
-export const HEAT_THRESHOLDS_MINUTES = [1, 15, 30, 60] as const;
+const HEAT_THRESHOLDS_MINUTES = [1, 15, 30, 60] as const;
 
 export interface HeatmapWeek {
   weekStart: string;

@@ -76,7 +76,7 @@ export const inviteCodeSchema = stringSchema
   .min(1, 'required')
   .length(LIMITS.inviteCodeLength, 'invalid');
 
-export const interestSchema = createRequiredTextSchema(LIMITS.interestLength);
+const interestSchema = createRequiredTextSchema(LIMITS.interestLength);
 
 export const interestsSchema = z
   .array(interestSchema, { error: getTypeErrorCode })

@@ -95,7 +95,7 @@ export function useImageId(kind: ImageKind, ownerId: string | undefined): string
 }
 
 /** A local URI of an image, which is fetched once and kept. Undefined until it is on the device. */
-export function useImageUri(
+function useImageUri(
   imageId: string | undefined,
   size: ImageSize = 'thumbnail',
 ): string | undefined {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { ReadingLog } from '../../api/types';
 import { Icon } from '../../components/Icon';
+import { ListGroupCell } from '../../components/ListGroupCell';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { HistoryEvent } from '../../domain/readingHistory';
@@ -64,54 +65,41 @@ export function HistoryRow({
   ].filter(Boolean);
 
   return (
-    <View
-      testID="history-row"
-      style={[styles.cell, isFirst && styles.first, isLast && styles.last]}
-    >
-      <Touchable onPress={() => navigation.navigate('BookDetail', { bookId })} style={styles.row}>
-        <BookCover title={title} bookId={bookId} width={30} />
-        <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {title}
-          </Text>
-          {details.length > 0 && (
-            <Text variant="small" color="textSecondary">
-              {details.join(' · ')}
+    <ListGroupCell isFirst={isFirst} isLast={isLast}>
+      <View testID="history-row">
+        <Touchable onPress={() => navigation.navigate('BookDetail', { bookId })} style={styles.row}>
+          <BookCover title={title} bookId={bookId} width={30} />
+          <View style={styles.texts}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {title}
             </Text>
+            {details.length > 0 && (
+              <Text variant="small" color="textSecondary">
+                {details.join(' · ')}
+              </Text>
+            )}
+          </View>
+          {event.type === 'log' ? (
+            <View style={styles.figure}>
+              <Text variant="mono">{formatMinutes(event.entry.minutes)}</Text>
+              <WriteStatusPill write={write} />
+            </View>
+          ) : (
+            <View style={styles.finished}>
+              <Icon icon={BookCheck} size="sm" color="success" />
+              <Text variant="label" color="success">
+                {t('growth.history.finished')}
+              </Text>
+            </View>
           )}
-        </View>
-        {event.type === 'log' ? (
-          <View style={styles.figure}>
-            <Text variant="mono">{formatMinutes(event.entry.minutes)}</Text>
-            <WriteStatusPill write={write} />
-          </View>
-        ) : (
-          <View style={styles.finished}>
-            <Icon icon={BookCheck} size="sm" color="success" />
-            <Text variant="label" color="success">
-              {t('growth.history.finished')}
-            </Text>
-          </View>
-        )}
-      </Touchable>
-      {write?.status === 'failed' && <FailedWriteActions write={write} style={styles.failure} />}
-    </View>
+        </Touchable>
+        {write?.status === 'failed' && <FailedWriteActions write={write} style={styles.failure} />}
+      </View>
+    </ListGroupCell>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  cell: {
-    borderWidth: sizes.border,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: sizes.border,
-    borderTopLeftRadius: radii.group,
-    borderTopRightRadius: radii.group,
-  },
-  last: { borderBottomLeftRadius: radii.group, borderBottomRightRadius: radii.group },
+const useStyles = createStyles(({ spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -69,6 +69,22 @@ test('a kill loses less than 15 s', async () => {
   expect(phone.listRows('reading_logs')).toMatchObject([{ seconds: 120, source: 'reader' }]);
 });
 
+test('a corrupt checkpoint does not block the recovery of another', async () => {
+  const { phone, startSession, spendSeconds } = await createSessionFixture();
+  await spendSeconds(60, startSession('reader'));
+  await spendSeconds(120, startSession('reader'));
+  const { values } = phone.device.storage;
+  values.set(
+    [...values.keys()].find((key) => key.includes('/sessions/')),
+    '[{',
+  );
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+  await phone.restartApp();
+
+  expect(phone.listRows('reading_logs')).toMatchObject([{ seconds: 120 }]);
+});
+
 test('a session across midnight is split', async () => {
   const { phone, startSession } = await createSessionFixture();
   const session = startSession('audio');

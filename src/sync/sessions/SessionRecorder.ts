@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { Device, KeyValueStorage } from '../../device/types';
 import { listManagedChildren } from '../../domain/profiles';
@@ -9,6 +10,18 @@ export interface SessionSubject {
   memberId: string;
   bookId: string;
   source: 'reader' | 'audio';
+}
+
+const checkpointSchema = z.array(z.looseObject({ id: z.string(), book_id: z.string() }));
+
+/** A corrupt checkpoint gives no logs, so that it cannot block the others. */
+function parseCheckpoint(text: string | null): LogRequest[] {
+  try {
+    return checkpointSchema.parse(JSON.parse(text ?? '')) as LogRequest[];
+  } catch (error) {
+    console.warn('session checkpoint is unreadable', error);
+    return [];
+  }
 }
 
 /** Turns reader and listening time into logs. */
@@ -53,7 +66,7 @@ export class SessionRecorder {
   /** Logs the sessions that a kill interrupted. A log that was already queued counts once. */
   async recoverSessions(): Promise<void> {
     for (const key of await this.storage.getAllKeys()) {
-      const logs = JSON.parse((await this.storage.getItem(key)) ?? '[]') as LogRequest[];
+      const logs = parseCheckpoint(await this.storage.getItem(key));
       for (const log of logs) await this.enqueueLog(log);
       await this.storage.removeItems([key]);
     }

@@ -1,7 +1,7 @@
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { removeFooterHeight, setFooterHeight } from '../state/footerHeightStore';
+import { removeFooterHeight, setFooterHeight } from './footerHeightStore';
 import { createStyles } from '../theme/createStyles';
 
 interface ScreenFooterProps {

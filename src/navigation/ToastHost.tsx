@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MINI_PLAYER_HEIGHT } from '../features/audio/MiniPlayer';
 import { useBookPlayer } from '../playback/hooks';
-import { useMaxFooterHeight } from '../state/footerHeightStore';
+import { useMaxFooterHeight } from '../components/footerHeightStore';
 import { dismissToast, useToastStore } from '../state/toastStore';
 import { createStyles } from '../theme/createStyles';
 import { sizes, spacing } from '../theme/tokens';

@@ -34,7 +34,7 @@ export function PlayButton({ status, size, onPlay, onPause }: PlayButtonProps): 
       style={[styles.button, styles[size]]}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors.onAccent} />
+        <ActivityIndicator aria-hidden color={colors.onAccent} />
       ) : (
         <Glyph size={GLYPH_SIZES[size]} color={colors.onAccent} fill={colors.onAccent} />
       )}

@@ -60,7 +60,7 @@ export function BookFormFiles({
           icon={Paperclip}
           title={t(files.length > 0 ? 'books.form.attachMore' : 'books.form.attach')}
           hasChevron={!picker.isReading}
-          trailing={picker.isReading && <ActivityIndicator color={colors.accentText} />}
+          trailing={picker.isReading && <ActivityIndicator aria-hidden color={colors.accentText} />}
           onPress={picker.pickFiles}
         />
       </ListGroup>

@@ -34,7 +34,6 @@ export function ShelfFilterSheet({
   ...sheetProps
 }: SheetControlProps & { shelf: Shelf }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { members, books } = useSnapshot().tables;
   const { filter, sort } = shelf.criteria;
   const adderIds = new Set([...books.values()].map((book) => book.added_by_id));

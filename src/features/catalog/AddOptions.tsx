@@ -43,7 +43,7 @@ function OptionTile({
     >
       <View style={styles.tileIcon}>
         {isBusy ? (
-          <ActivityIndicator color={colors.accentText} />
+          <ActivityIndicator aria-hidden color={colors.accentText} />
         ) : (
           <Icon icon={icon} size="lg" color="accentText" />
         )}

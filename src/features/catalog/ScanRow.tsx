@@ -47,7 +47,7 @@ function ScanAction({ scan, session }: ScanRowProps): ReactElement | null {
   switch (state.status) {
     case 'looking_up':
     case 'updating':
-      return <ActivityIndicator color={colors.accentText} />;
+      return <ActivityIndicator aria-hidden color={colors.accentText} />;
     case 'added':
       return session.canUndo ? renderButton(t('common.undo'), () => session.undoScan(scan)) : null;
     case 'duplicate':

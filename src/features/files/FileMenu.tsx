@@ -82,7 +82,7 @@ export function FileMenu({ book, member, menu, onReplaceEpub }: FileMenuProps): 
               onPress={() => action.mutate(() => transfers.removeDownload(file.id))}
             />
           )}
-          {canEdit && (
+          {canEdit && !member.is_child && (
             <ListRow
               isDestructive
               icon={Trash2}

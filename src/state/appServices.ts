@@ -47,6 +47,15 @@ export function useSession(): Session {
   return useStore(useAppServices().sessionManager.store);
 }
 
+/** The address of the signed-in member's server. */
+export function useServerUrl(): string {
+  const session = useSession();
+  if (session.status !== 'signed_in') {
+    throw new Error(`useServerUrl requires status signed_in, not ${session.status}`);
+  }
+  return session.serverUrl;
+}
+
 export function usePreferences(): Preferences {
   return useStore(useAppServices().preferencesStore);
 }

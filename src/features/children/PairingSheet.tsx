@@ -11,10 +11,10 @@ import { InlineAlert } from '../../components/InlineAlert';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useServerUrl } from '../../state/appServices';
 import { createPairingCode } from '../../sync/actions/childActions';
 import { useSyncEngine } from '../../sync/hooks';
 import { radii } from '../../theme/tokens';
-import { useServerUrl } from '../reviews/useServerUrl';
 import { useErrorText } from '../sync/useErrorText';
 import { PairingCodeView } from './PairingCodeView';
 

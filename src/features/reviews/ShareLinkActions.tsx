@@ -8,10 +8,9 @@ import { Button } from '../../components/Button';
 import { InlineAlert } from '../../components/InlineAlert';
 import { Text } from '../../components/Text';
 import { getPublicUrl, type ShareState } from '../../domain/sharing';
-import { useDevice } from '../../state/appServices';
+import { useDevice, useServerUrl } from '../../state/appServices';
 import { showToast } from '../../state/toastStore';
 import { createStyles } from '../../theme/createStyles';
-import { useServerUrl } from './useServerUrl';
 
 /** Copy link and Share for a synced share, or else what the share is waiting for. */
 export function ShareLinkActions({ share }: { share: ShareState }): ReactElement | null {

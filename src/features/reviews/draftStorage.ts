@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
 import type { KeyValueStorage } from '../../device/types';
-import { useDevice } from '../../state/appServices';
+import { useDevice, useServerUrl } from '../../state/appServices';
 import { useCurrentMemberId } from '../../sync/hooks';
 import { createMemberStorage, createScopedStorage } from '../../sync/scopedStorage';
-import { useServerUrl } from './useServerUrl';
 
 /** The current member's drafts on the current server, by item id or `getNewExcerptKey`. */
 export function useDraftStorage(): KeyValueStorage {

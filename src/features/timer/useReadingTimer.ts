@@ -2,11 +2,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { ReadingTimer } from '../../domain/readingTimer';
-import { useDevice } from '../../state/appServices';
+import { useDevice, useServerUrl } from '../../state/appServices';
 import { showToast } from '../../state/toastStore';
 import { useCurrentMemberId } from '../../sync/hooks';
 import { createMemberStorage } from '../../sync/scopedStorage';
-import { useServerUrl } from '../reviews/useServerUrl';
 
 const TIMER_KEY = 'reading-timer';
 

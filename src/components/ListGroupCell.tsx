@@ -6,14 +6,22 @@ import { createStyles } from '../theme/createStyles';
 interface ListGroupCellProps {
   isFirst: boolean;
   isLast: boolean;
+  testID?: string;
   children: ReactNode;
 }
 
 /** One row of a virtualised list. Consecutive cells look like one `ListGroup`. */
-export function ListGroupCell({ isFirst, isLast, children }: ListGroupCellProps): ReactElement {
+export function ListGroupCell({
+  isFirst,
+  isLast,
+  testID,
+  children,
+}: ListGroupCellProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <View testID={testID} style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {children}
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { ReadingLog } from '../../api/types';
 import { Icon } from '../../components/Icon';
+import { ListGroupCell } from '../../components/ListGroupCell';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { LogEntry } from '../../domain/logEntries';
@@ -72,7 +73,7 @@ export function LogRow({ entry, today, isFirst, isLast, onEdit }: LogRowProps): 
   );
 
   return (
-    <View testID="log-row" style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+    <ListGroupCell testID="log-row" isFirst={isFirst} isLast={isLast}>
       {isOwn ? (
         <Touchable
           accessibilityHint={t(isManual ? 'reading.logs.editHint' : 'reading.logs.deleteHint')}
@@ -87,23 +88,11 @@ export function LogRow({ entry, today, isFirst, isLast, onEdit }: LogRowProps): 
         </View>
       )}
       <FailedWriteActions write={failedWrite} style={styles.failure} />
-    </View>
+    </ListGroupCell>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  cell: {
-    borderWidth: sizes.border,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: sizes.border,
-    borderTopLeftRadius: radii.group,
-    borderTopRightRadius: radii.group,
-  },
-  last: { borderBottomLeftRadius: radii.group, borderBottomRightRadius: radii.group },
+const useStyles = createStyles(({ sizes, spacing }) => ({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',

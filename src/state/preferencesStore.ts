@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { KeyValueStorage } from '../device/types';
 
@@ -9,7 +9,7 @@ export interface Preferences {
   language: 'system' | 'en' | 'zh';
 }
 
-export type PreferencesStore = StoreApi<Preferences>;
+export type PreferencesStore = Mutate<StoreApi<Preferences>, [['zustand/persist', unknown]]>;
 
 const DEFAULT_PREFERENCES: Preferences = { appearance: 'system', language: 'system' };
 
@@ -20,7 +20,7 @@ const storedPreferencesSchema = z
   })
   .catch(DEFAULT_PREFERENCES);
 
-/** Resolves once the stored values are loaded. `setState` persists a change. */
+/** Resolves once the stored values are loaded. `setState` returns the promise of its write. */
 export async function loadPreferencesStore(storage: KeyValueStorage): Promise<PreferencesStore> {
   const store = createStore<Preferences>()(
     persist(() => DEFAULT_PREFERENCES, {

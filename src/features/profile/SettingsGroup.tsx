@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useAppServices, usePreferences } from '../../state/appServices';
+import type { Preferences } from '../../state/preferencesStore';
+import { showToast } from '../../state/toastStore';
 import { OptionRow } from './OptionRow';
 
 export function SettingsGroup(): ReactElement {
@@ -15,6 +17,14 @@ export function SettingsGroup(): ReactElement {
   const navigation = useNavigation();
   const { preferencesStore } = useAppServices();
   const preferences = usePreferences();
+
+  async function savePreferences(changes: Partial<Preferences>): Promise<void> {
+    try {
+      await preferencesStore.setState(changes);
+    } catch {
+      showToast({ message: t('profile.settings.saveFailed'), tone: 'error' });
+    }
+  }
 
   return (
     <ListGroup caption={t('profile.settings.caption')}>
@@ -27,7 +37,7 @@ export function SettingsGroup(): ReactElement {
           { value: 'dark', label: t('profile.settings.dark') },
         ]}
         value={preferences.appearance}
-        onChange={(appearance) => preferencesStore.setState({ appearance })}
+        onChange={(appearance) => void savePreferences({ appearance })}
       />
       <OptionRow
         icon={Languages}
@@ -39,7 +49,7 @@ export function SettingsGroup(): ReactElement {
           { value: 'zh', label: '简体中文' },
         ]}
         value={preferences.language}
-        onChange={(language) => preferencesStore.setState({ language })}
+        onChange={(language) => void savePreferences({ language })}
       />
       <ListRow
         icon={Info}

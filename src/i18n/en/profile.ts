@@ -22,6 +22,7 @@ export const profile = {
     light: 'Light',
     dark: 'Dark',
     language: 'Language',
+    saveFailed: 'This setting was not saved. It lasts until you close the app.',
   },
   account: {
     caption: 'Account',

@@ -25,6 +25,7 @@ export const profile: ChineseTranslation<typeof english> = {
     light: '浅色',
     dark: '深色',
     language: '语言',
+    saveFailed: '这项设置未能保存，关闭应用后会恢复原样。',
   },
   account: {
     caption: '账号',

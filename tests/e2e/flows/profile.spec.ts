@@ -113,6 +113,23 @@ test('the chosen appearance overrides the system’s after a restart', async ({
   );
 });
 
+test('a setting that device storage refuses shows an error', async ({
+  api,
+  openSignedInDevice,
+}) => {
+  const { page } = await openSignedInDevice(await api.createFamily());
+  await openProfileSheet(page, 'Appearance');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+
+  await page.getByRole('radio', { name: 'Dark' }).click();
+
+  await expect(page.getByText('This setting was not saved.')).toBeVisible();
+});
+
 test('the chosen language applies to text and dates', async ({ api, openSignedInDevice }) => {
   const { page } = await openSignedInDevice(await api.createFamily());
   await openProfileSheet(page, 'Language');

@@ -44,6 +44,18 @@ for (const variant of screenshotVariants) {
     await device.saveScreenshot('loading-book-delete');
   });
 
+  test(`loading public items ${variant.name}`, async ({ api, openDevice }) => {
+    const owner = await api.createFamily();
+    const device = await openDevice(variant);
+    const { page } = device;
+    await stallHistorySync(page);
+    await device.signIn(owner);
+
+    await page.getByRole('tab', { name: common.tabs.profile }).click();
+    await page.getByRole('button', { name: reviews.publicItems.title }).click();
+    await device.saveScreenshot('loading-public-items');
+  });
+
   test(`loading lookups ${variant.name}`, async ({ api, openSignedInDevice }) => {
     const owner = await api.createFamily();
     await api.createBook(owner, { title: 'Matilda' });

@@ -16,6 +16,8 @@ interface ListRowProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A text button. Like `value`, it wraps below the title when the row is too narrow. */
+  action?: ReactNode;
   isDestructive?: boolean;
   /** Makes the row a radio button, with a check mark in place of the chevron. */
   isSelected?: boolean;
@@ -30,6 +32,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  action,
   isDestructive = false,
   isSelected,
   hasChevron = !isDestructive && isSelected === undefined,
@@ -41,21 +44,24 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconTile icon={icon} isDestructive={isDestructive} />}
-      <View style={styles.texts}>
-        <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="small" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="textSecondary" numberOfLines={1}>
+            {value}
           </Text>
         )}
+        {action}
       </View>
-      {value !== undefined && (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {isSelected && <Icon icon={Check} color="accentText" />}
       {onPress && hasChevron && <Icon icon={ChevronRight} size="sm" color="textSecondary" />}
@@ -87,6 +93,13 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.track },
-  texts: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '45%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xxs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
 }));

@@ -56,7 +56,7 @@ export function DeviceList({ sessions, revokeSession }: DeviceListProps): ReactE
                 date: formatRelativeDate(session.last_used_at, today),
               })
         }
-        trailing={!session.is_current && signOutButton}
+        action={!session.is_current && signOutButton}
       />
     );
   }

@@ -76,7 +76,7 @@ export function ChildDevicesGroup({ child }: { child: Member }): ReactElement {
             subtitle={t('children.devices.lastUsed', {
               date: formatRelativeDate(device.last_used_at, today),
             })}
-            trailing={
+            action={
               <Button
                 variant="link"
                 size="small"

@@ -95,7 +95,7 @@ export function InviteCard(): ReactElement | null {
 
 const useStyles = createStyles(({ opacities, spacing }) => ({
   card: { gap: spacing.xxs, paddingVertical: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  rowText: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  rowText: { flexGrow: 1, flexShrink: 1 },
   expired: { opacity: opacities.disabled },
 }));

@@ -26,7 +26,7 @@ function StatTile({ label, value, unit, symbol }: StatTileProps): ReactElement {
   const styles = useStyles();
   return (
     <Card accessible aria-label={`${label}: ${value} ${unit}`} style={styles.tile}>
-      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={maxFontScales.title}>
+      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={maxFontScales.fixed}>
         {label}
       </Text>
       <View style={styles.valueRow}>

@@ -46,6 +46,11 @@ export function NoticeListItem({ item }: { item: NoticeItem }): ReactElement {
 const useStyles = createStyles(({ radii, spacing }) => ({
   annotation: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   notice: { gap: spacing.xs, marginBottom: spacing.sm, padding: 14, borderRadius: radii.group },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

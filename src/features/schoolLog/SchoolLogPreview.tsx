@@ -92,7 +92,12 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderTopRightRadius: radii.group,
   },
   heading: { gap: spacing.xxs },
-  totals: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   total: { flexShrink: 1, minWidth: 52 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   texts: { flex: 1, gap: spacing.xxs },

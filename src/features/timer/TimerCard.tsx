@@ -86,8 +86,8 @@ export function TimerCard({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: { gap: spacing.md, padding: 14, borderRadius: radii.group },
   running: { borderColor: colors.accent },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, gap: spacing.xs },
+  texts: { flex: 1, minWidth: 112, gap: spacing.xs },
   stopButton: { flex: 1 },
 }));

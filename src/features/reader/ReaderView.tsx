@@ -105,11 +105,14 @@ export function ReaderView({
         ) : (
           <PageSkeleton theme={theme} />
         )}
-        <SelectionToolbar host={host} file={file} layout={layout} />
         <FootnoteSheet host={host} />
         <ExternalLinkSheet host={host} />
         <HighlightSheet host={host} />
-        <ReaderLookup host={host} bookId={book.id} fileId={file.id} />
+        <ReaderLookup host={host} bookId={book.id} fileId={file.id}>
+          {(lookUpSelection) => (
+            <SelectionToolbar host={host} file={file} layout={layout} onLookUp={lookUpSelection} />
+          )}
+        </ReaderLookup>
       </View>
       {isFinishShown && <FinishScreen book={book} onBack={() => setIsFinishShown(false)} />}
     </>

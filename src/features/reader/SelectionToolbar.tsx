@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import Quote from 'lucide-react-native/icons/quote';
+import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
@@ -8,7 +9,9 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { EpubFile } from '../../api/types';
 import { Button } from '../../components/Button';
 import { FadeInView } from '../../components/FadeInView';
+import { IconButton } from '../../components/IconButton';
 import { InlineAlert } from '../../components/InlineAlert';
+import { createTypedQuery } from '../../domain/lookup/queries';
 import { MAX_EXCERPT_LENGTH } from '../../domain/reviewForms';
 import { countCodePoints } from '../../domain/validation';
 import type { ReaderHost } from '../../epub/ReaderHost';
@@ -43,12 +46,14 @@ interface SelectionToolbarProps {
   host: ReaderHost;
   file: EpubFile;
   layout: ReaderLayout;
+  onLookUp: (selection: ReaderSelection) => void;
 }
 
 export function SelectionToolbar({
   host,
   file,
   layout,
+  onLookUp,
 }: SelectionToolbarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -93,17 +98,21 @@ export function SelectionToolbar({
             onPress={() => saving.mutate(fields)}
             style={styles.button}
           />
-          <Button
-            variant="raised"
-            size="small"
+          <IconButton
             icon={Copy}
             label={t('reader.excerpt.copy')}
             onPress={() => {
               clipboard.setText(fields.text);
               endSelection(t('reader.excerpt.copied'));
             }}
-            style={styles.button}
           />
+          {createTypedQuery(selection.text) && (
+            <IconButton
+              icon={Search}
+              label={t('words.lookup.lookUpSelection')}
+              onPress={() => onLookUp(selection)}
+            />
+          )}
         </View>
       </FadeInView>
     </View>

@@ -58,7 +58,9 @@ export function LookupSheet({
   usePendingDefinitions();
 
   const reportSpan = useEffectEvent(onSpanChange);
-  useEffect(() => reportSpan(span), [span]);
+  useEffect(() => {
+    reportSpan(span);
+  }, [span]);
 
   const save = useMutation({
     mutationFn: (definedWord: DefinedWord) => saveWord(context, definedWord, source),

@@ -27,6 +27,7 @@ export const words = {
   },
   lookup: {
     title: 'Lookup',
+    lookUpSelection: 'Look up',
     readingCount_one: '{{count}} reading',
     readingCount_other: '{{count}} readings',
     meaningCount_one: '{{count}} meaning',

@@ -23,6 +23,7 @@ export const words: ChineseTranslation<typeof english> = {
   },
   lookup: {
     title: '查词',
+    lookUpSelection: '查所选文字',
     readingCount_other: '{{count}} 个读音',
     meaningCount_other: '{{count}} 个释义',
     matches: '匹配的词',

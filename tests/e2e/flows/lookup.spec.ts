@@ -34,6 +34,17 @@ test('W2: 行 in 去银行 gives 银行, and offers 行', async ({ api, openSign
   await expect(sheet.getByRole('radio', { name: /^háng/ })).toBeVisible();
 });
 
+test('a selection is looked up from its start', async ({ api, openSignedInDevice }) => {
+  const { page } = await openSignedInDevice((await createPrimer(api)).owner);
+  await openPrimer(page);
+  await pressText(page, '行。');
+  await getButton(page, 'Select as excerpt').click();
+
+  await getButton(page, 'Look up').click();
+
+  await expect(page.getByRole('dialog').getByRole('heading')).toHaveText('妈妈');
+});
+
 test('a word across ruby and inline tags keeps its chosen reading', async ({
   api,
   openSignedInDevice,
